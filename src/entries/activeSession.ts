@@ -1,0 +1,23 @@
+import { SECOND_MS } from '../utils/timeUnits';
+import type { EntryDraft } from './entry';
+import { createEntryDraft } from './revisions';
+import { MAX_DURATION_MS } from './validateEntryDraft';
+
+/** A timed visit that has not been saved yet. The entry that it becomes takes its id. */
+export interface ActiveSession {
+  id: string;
+  startAt: number;
+  /** Null while the timer runs. */
+  endAt: number | null;
+  liveActivityId: string | null;
+}
+
+export function getElapsedSeconds(startAt: number, now: number): number {
+  return Math.max(0, Math.floor((now - startAt) / SECOND_MS));
+}
+
+/** Returns the session's draft. endAt is null when the timed duration is not a valid one. */
+export function createSessionDraft({ id, startAt, endAt }: ActiveSession): EntryDraft {
+  const hasValidEnd = endAt !== null && endAt > startAt && endAt - startAt <= MAX_DURATION_MS;
+  return createEntryDraft(id, startAt, hasValidEnd ? endAt : null);
+}

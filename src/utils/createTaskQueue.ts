@@ -1,0 +1,12 @@
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks sequentially. A rejection reaches only that task's caller. */
+export function createTaskQueue(): EnqueueTask {
+  let previousTask: Promise<unknown> = Promise.resolve();
+
+  return (task) => {
+    const result = previousTask.then(task, task);
+    previousTask = result;
+    return result;
+  };
+}
