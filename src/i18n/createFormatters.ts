@@ -1,0 +1,64 @@
+type FormatTimestamp = (timestamp: number) => string;
+
+/** Locale-aware formats. The examples are for en-US. */
+export interface Formatters {
+  /** 8:05 AM */
+  formatTime: FormatTimestamp;
+  /** formatTime for a timestamp whose UTC fields hold a wall-clock time. */
+  formatWallClockTime: FormatTimestamp;
+  /** 8 AM, for a timestamp whose UTC fields hold a wall-clock time. */
+  formatWallClockHour: FormatTimestamp;
+  /** Jan 7, 2027 */
+  formatDate: FormatTimestamp;
+  /** Jan 7, 2027, 8:05 AM */
+  formatDateTime: FormatTimestamp;
+  /** Jan 7 */
+  formatMonthDay: FormatTimestamp;
+  /** Thursday, January 7 */
+  formatWeekdayDate: FormatTimestamp;
+  /** Thu, Jan 7, 2027 */
+  formatFullDate: FormatTimestamp;
+  /** January 2027 */
+  formatMonthYear: FormatTimestamp;
+  /** Jan */
+  formatMonth: FormatTimestamp;
+  /** Thu */
+  formatWeekday: FormatTimestamp;
+  /** 1,234.5, with at most one decimal. */
+  formatNumber: (value: number) => string;
+}
+
+/** With a null `uses24HourClock`, the locale selects the clock. */
+export function createFormatters(locale: string, uses24HourClock: boolean | null): Formatters {
+  function createDateFormat(options: Intl.DateTimeFormatOptions): FormatTimestamp {
+    // Construction takes milliseconds on a phone, so it is deferred to the first use.
+    let dateFormat: Intl.DateTimeFormat | undefined;
+    return (timestamp) => {
+      dateFormat ??= new Intl.DateTimeFormat(locale, options);
+      return dateFormat.format(timestamp);
+    };
+  }
+
+  const hourOptions: Intl.DateTimeFormatOptions = { hour: 'numeric' };
+  if (uses24HourClock !== null) {
+    hourOptions.hourCycle = uses24HourClock ? 'h23' : 'h12';
+  }
+  const timeOptions = { ...hourOptions, minute: '2-digit' } as const;
+  const dateOptions = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+
+  return {
+    formatTime: createDateFormat(timeOptions),
+    formatWallClockTime: createDateFormat({ ...timeOptions, timeZone: 'UTC' }),
+    formatWallClockHour: createDateFormat({ ...hourOptions, timeZone: 'UTC' }),
+    formatDate: createDateFormat(dateOptions),
+    formatDateTime: createDateFormat({ ...dateOptions, ...timeOptions }),
+    formatMonthDay: createDateFormat({ month: 'short', day: 'numeric' }),
+    formatWeekdayDate: createDateFormat({ weekday: 'long', month: 'long', day: 'numeric' }),
+    formatFullDate: createDateFormat({ ...dateOptions, weekday: 'short' }),
+    formatMonthYear: createDateFormat({ year: 'numeric', month: 'long' }),
+    formatMonth: createDateFormat({ month: 'short' }),
+    formatWeekday: createDateFormat({ weekday: 'short' }),
+    formatNumber: (value) => numberFormat.format(value),
+  };
+}
