@@ -1,0 +1,1 @@
+export { createFakeFilePicker as createDevFilePicker } from '../fakes/FakeFilePicker';

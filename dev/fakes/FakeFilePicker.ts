@@ -1,0 +1,7 @@
+import type { FilePicker } from '../../src/services/FilePicker';
+
+export type FakeFilePicker = FilePicker;
+
+export function createFakeFilePicker(): FakeFilePicker {
+  return {};
+}

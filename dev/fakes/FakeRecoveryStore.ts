@@ -1,0 +1,7 @@
+import type { RecoveryStore } from '../../src/services/RecoveryStore';
+
+export type FakeRecoveryStore = RecoveryStore;
+
+export function createFakeRecoveryStore(): FakeRecoveryStore {
+  return {};
+}

@@ -1,0 +1,3 @@
+import { defineScreenshot } from './defineScreenshot';
+
+defineScreenshot('home');

@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { Root } from './src/Root';
+import { createDeviceServices } from './src/adapters/createDeviceServices';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => <Root services={services} />);

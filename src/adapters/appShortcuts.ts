@@ -1,0 +1,5 @@
+import type { AppShortcuts } from '../services/AppShortcuts';
+
+export function createAppShortcuts(): AppShortcuts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackupDirectories } from '../services/BackupDirectories';
+
+export function createBackupDirectories(): BackupDirectories {
+  return {};
+}

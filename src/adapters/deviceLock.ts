@@ -1,0 +1,5 @@
+import type { DeviceLock } from '../services/DeviceLock';
+
+export function createDeviceLock(): DeviceLock {
+  return {};
+}

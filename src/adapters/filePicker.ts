@@ -1,0 +1,5 @@
+import type { FilePicker } from '../services/FilePicker';
+
+export function createFilePicker(): FilePicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LiveTimer } from '../services/LiveTimer';
+
+export function createLiveTimer(): LiveTimer {
+  return {};
+}

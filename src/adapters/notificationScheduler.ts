@@ -1,0 +1,5 @@
+import type { NotificationScheduler } from '../services/NotificationScheduler';
+
+export function createNotificationScheduler(): NotificationScheduler {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RecoveryStore } from '../services/RecoveryStore';
+
+export function createRecoveryStore(): RecoveryStore {
+  return {};
+}

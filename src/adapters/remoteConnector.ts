@@ -1,0 +1,5 @@
+import type { RemoteConnector } from '../services/RemoteConnector';
+
+export function createRemoteConnector(): RemoteConnector {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SecureStore } from '../services/SecureStore';
+
+export function createSecureStore(): SecureStore {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TiltSensor } from '../services/TiltSensor';
+
+export function createTiltSensor(): TiltSensor {
+  return {};
+}

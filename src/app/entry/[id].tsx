@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { EntryScreen } from '../../editor/EntryScreen';
+
+export default function EntryRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EntryScreen key={id} id={id} />;
+}

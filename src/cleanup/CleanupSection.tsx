@@ -1,0 +1,3 @@
+export function CleanupSection(): null {
+  return null;
+}

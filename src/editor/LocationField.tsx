@@ -1,0 +1,3 @@
+export function LocationField(): null {
+  return null;
+}

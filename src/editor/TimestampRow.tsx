@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../services/useServices';
+import { ChipGroup } from '../ui/Chip';
+import { FieldError } from '../ui/FieldError';
+import { Text } from '../ui/Text';
+import { replaceDate, replaceTime } from './draftTimes';
+import { useFieldError } from './useFieldError';
+
+interface TimestampRowProps {
+  boundary: 'start' | 'end';
+  timestamp: number;
+  onChange: (timestamp: number) => void;
+}
+
+export function TimestampRow({ boundary, timestamp, onChange }: TimestampRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { DateTimeField } = useServices();
+  const errorMessage = useFieldError(`${boundary}At`);
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Text variant="bodyStrong" style={styles.label}>
+          {t(`entry.fields.${boundary}At`)}
+        </Text>
+        <ChipGroup>
+          <DateTimeField
+            mode="date"
+            label={t(`editor.${boundary}Date`)}
+            value={timestamp}
+            onChange={(picked) => onChange(replaceDate(timestamp, picked))}
+          />
+          <DateTimeField
+            mode="time"
+            label={t(`editor.${boundary}Time`)}
+            value={timestamp}
+            onChange={(picked) => onChange(replaceTime(timestamp, picked))}
+          />
+        </ChipGroup>
+      </View>
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  label: { minWidth: 52 },
+});

@@ -1,0 +1,3 @@
+export function HealthWriter(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LiveTimerController(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LocationRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConflictCard(_props: { entryId: string }): null {
+  return null;
+}
