@@ -9,6 +9,8 @@ export interface Stores {
   entryStore: EntryStore;
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
+  /** Reads the partitions again, including those that were unreadable. */
+  reloadEntries(): Promise<void>;
   /** Removes every stored key, unreadable partitions included, without a change event. */
   eraseStorage(): Promise<void>;
 }
@@ -47,5 +49,11 @@ export async function openStores(
 
   await upgradeSchema(keyValueStore);
   await loadStores();
-  return { entryStore, sessionStore, settingsStore, eraseStorage: () => enqueueTask(eraseStorage) };
+  return {
+    entryStore,
+    sessionStore,
+    settingsStore,
+    reloadEntries: () => enqueueTask(entryStore.loadState),
+    eraseStorage: () => enqueueTask(eraseStorage),
+  };
 }
