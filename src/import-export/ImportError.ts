@@ -1,0 +1,16 @@
+export const MAX_FILE_MEGABYTES = 50;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_ROW_COUNT = 100_000;
+
+export type ImportErrorCode = 'notALog' | 'truncated' | 'newerVersion' | 'tooManyRows';
+
+/** The refusal of a whole file. Nothing has been written when it is thrown. */
+export class ImportError extends Error {
+  readonly code: ImportErrorCode;
+
+  constructor(code: ImportErrorCode) {
+    super(`The file was refused with code "${code}"`);
+    this.name = 'ImportError';
+    this.code = code;
+  }
+}

@@ -1,0 +1,72 @@
+import type { Entry } from '../entries/entry';
+import type { EntryStore } from '../storage/entryStore';
+import { getUtcMonth } from '../storage/partitions';
+import { yieldToEventLoop } from '../utils/incrementalTask';
+import { mergeEntries, selectChangedEntries } from './mergeEntries';
+
+const MIN_BATCH_SIZE = 2000;
+
+export interface ImportCounts {
+  importedCount: number;
+  unchangedCount: number;
+}
+
+/** Splits `entries` into batches of whole partitions, so that each partition is written once. */
+function splitIntoBatches(entries: readonly Entry[]): Entry[][] {
+  const entriesByMonth = new Map<string, Entry[]>();
+  for (const entry of entries) {
+    const month = getUtcMonth(entry.startAt);
+    const monthEntries = entriesByMonth.get(month) ?? [];
+    monthEntries.push(entry);
+    entriesByMonth.set(month, monthEntries);
+  }
+  const batches: Entry[][] = [];
+  for (const monthEntries of entriesByMonth.values()) {
+    const lastBatch = batches[batches.length - 1];
+    if (lastBatch === undefined || lastBatch.length >= MIN_BATCH_SIZE) {
+      batches.push(monthEntries);
+    } else {
+      batches[batches.length - 1] = lastBatch.concat(monthEntries);
+    }
+  }
+  return batches;
+}
+
+/**
+ * Merges `entries` into the log and deletes nothing. Throws PartitionTooLargeError before the first
+ * write. After any other rejection, repeating the call imports the remaining entries.
+ */
+export async function importEntries(
+  entryStore: EntryStore,
+  entries: readonly Entry[],
+  onProgress?: (progress: number) => void,
+): Promise<ImportCounts> {
+  const { findEntryOrTombstone } = entryStore;
+  const batches = splitIntoBatches(selectChangedEntries(entries, findEntryOrTombstone));
+  let completedStepCount = 0;
+  let importedCount = 0;
+
+  async function completeStep(): Promise<void> {
+    completedStepCount += 1;
+    if (batches.length > 1) {
+      onProgress?.(completedStepCount / (2 * batches.length));
+      await yieldToEventLoop();
+    }
+  }
+
+  for (const batch of batches) {
+    // Rows are longest with sync on, so this check also covers the rows written with sync off.
+    const context = { now: Date.now(), isSyncOn: true };
+    entryStore.assertEntriesFit(mergeEntries(batch, findEntryOrTombstone, context));
+    await completeStep();
+  }
+  for (const batch of batches) {
+    await entryStore.applyChanges('import', (context) => {
+      const savedEntries = mergeEntries(batch, findEntryOrTombstone, context);
+      importedCount += savedEntries.length;
+      return { savedEntries, purgedIds: [] };
+    });
+    await completeStep();
+  }
+  return { importedCount, unchangedCount: entries.length - importedCount };
+}

@@ -1,0 +1,72 @@
+import type { Entry } from '../entries/entry';
+import { parseEntryRecord } from '../entries/entryRecord';
+import { convertLegacyValues } from '../entries/legacyValues';
+import { SCHEMA_VERSION } from '../storage/schemaVersion';
+import { runSynchronously, type IncrementalTask } from '../utils/incrementalTask';
+import { convertSourceId, createContentIdGenerator } from './entryIds';
+import { ImportError } from './ImportError';
+import { parseRows, type ParsedRows, type RowFailure } from './parsedRows';
+
+const LOG_KEY_PATTERN = /"(?:app|schemaVersion|entries|startAt)"\s*:/;
+/** Stands in for a missing id during validation, before one is derived from the content. */
+const PLACEHOLDER_ID = 'none';
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text.trim());
+  } catch {
+    throw new ImportError(LOG_KEY_PATTERN.test(text) ? 'truncated' : 'notALog');
+  }
+}
+
+/** Returns the rows of an export, or of a bare array of entries. */
+function extractRows(content: unknown): unknown[] {
+  const { schemaVersion, entries } = isObject(content)
+    ? content
+    : { schemaVersion: undefined, entries: content };
+  if (Number(schemaVersion) > SCHEMA_VERSION) {
+    throw new ImportError('newerVersion');
+  }
+  if (!Array.isArray(entries)) {
+    throw new ImportError('notALog');
+  }
+  if (schemaVersion === undefined && !entries.some((row) => isObject(row) && 'startAt' in row)) {
+    throw new ImportError('notALog');
+  }
+  return entries;
+}
+
+function parseRow(row: unknown, generateId: (content: unknown) => string): Entry | RowFailure {
+  if (!isObject(row)) {
+    return { reason: 'notAnEntry' };
+  }
+  const sourceId = typeof row.id === 'number' ? String(row.id) : row.id || null;
+  const id = typeof sourceId === 'string' ? convertSourceId(sourceId) : sourceId;
+  const result = parseEntryRecord({ ...convertLegacyValues(row), id: id ?? PLACEHOLDER_ID });
+  if (!result.success) {
+    return { reason: result.reason, detail: result.field };
+  }
+  return id === null ? { ...result.entry, id: generateId(result.entry) } : result.entry;
+}
+
+/** The incremental form of parseJsonExport. */
+export function readJsonExport(text: string, now: number): IncrementalTask<ParsedRows> {
+  const rows = extractRows(parseJson(text)).map((value, index) => ({
+    value,
+    rowNumber: index + 1,
+  }));
+  const generateId = createContentIdGenerator();
+  return parseRows(rows, ({ value }) => parseRow(value, generateId), now);
+}
+
+/**
+ * Validates a JSON export row by row. Throws an ImportError if `text` is not a log, is truncated,
+ * has a newer schemaVersion or has too many rows.
+ */
+export function parseJsonExport(text: string, now: number): ParsedRows {
+  return runSynchronously(readJsonExport(text, now));
+}
