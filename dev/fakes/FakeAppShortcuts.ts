@@ -1,7 +1,28 @@
-import type { AppShortcuts } from '../../src/services/AppShortcuts';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type {
+  AppShortcuts,
+  ShortcutId,
+  ShortcutPress,
+  ShortcutTitles,
+} from '../../src/services/AppShortcuts';
+import { createBufferedEmitter } from '../../src/utils/createBufferedEmitter';
 
-export type FakeAppShortcuts = AppShortcuts;
+interface FakeShortcutState {
+  titles: ShortcutTitles | null;
+}
+
+export interface FakeAppShortcuts extends AppShortcuts {
+  store: StoreApi<FakeShortcutState>;
+  pressShortcut(id: ShortcutId): void;
+}
 
 export function createFakeAppShortcuts(): FakeAppShortcuts {
-  return {};
+  const { addListener, emitEvent } = createBufferedEmitter<ShortcutPress>();
+  const store = createStore<FakeShortcutState>(() => ({ titles: null }));
+  return {
+    store,
+    addPressListener: addListener,
+    registerShortcuts: async (titles) => store.setState({ titles }),
+    pressShortcut: (id) => emitEvent({ id, pressedAt: Date.now() }),
+  };
 }

@@ -1,5 +1,0 @@
-import type { LiveTimer } from '../services/LiveTimer';
-
-export function createLiveTimer(): LiveTimer {
-  return {};
-}
