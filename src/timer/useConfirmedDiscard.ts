@@ -10,13 +10,15 @@ export function useConfirmedDiscard(): (sessionId: string) => Promise<void> {
   const showDialog = useShowDialog();
 
   return useAsyncAction(async (sessionId: string) => {
+    const initialEndAt = sessionStore.getState().session?.endAt;
     const actionId = await showDialog({
       title: t('timer.discard.title'),
       message: t('timer.discard.message'),
       actions: [{ id: 'discard', label: t('common.discard'), variant: 'danger' }],
       cancelLabel: t('timer.discard.keep'),
     });
-    if (actionId === 'discard') {
+    // A Done from the lock screen can end the session while the dialog is open.
+    if (actionId === 'discard' && sessionStore.getState().session?.endAt === initialEndAt) {
       await sessionStore.clearSession(sessionId);
     }
   });
