@@ -1,7 +1,8 @@
-import type { TiltSensor } from '../../src/services/TiltSensor';
+import type { Tilt } from '../../src/services/TiltSensor';
+import { createEventEmitter, type EventEmitter } from '../../src/utils/createEventEmitter';
 
-export type FakeTiltSensor = TiltSensor;
+export type FakeTiltSensor = EventEmitter<Tilt>;
 
 export function createFakeTiltSensor(): FakeTiltSensor {
-  return {};
+  return createEventEmitter();
 }

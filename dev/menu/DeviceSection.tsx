@@ -5,8 +5,13 @@ import { Chip, ChipGroup } from '../../src/ui/Chip';
 import type { FakeServices } from '../fakes/createFakeServices';
 
 const LOCALES = ['en-US', 'en-GB', 'es-ES', 'pt-BR', 'de-DE', 'fr-FR', 'zh-CN'];
+const TILTS = { 'Tilt left': { x: -0.6, y: 0.6 }, 'Tilt right': { x: 0.6, y: 0.6 } };
 
-export function DeviceSection({ fakes: { networkMonitor } }: { fakes: FakeServices }): ReactNode {
+export function DeviceSection({
+  fakes: { networkMonitor, tiltSensor },
+}: {
+  fakes: FakeServices;
+}): ReactNode {
   const { i18n } = useTranslation();
   const isOnline = useSyncExternalStore(networkMonitor.addListener, networkMonitor.isOnline);
   return (
@@ -29,6 +34,9 @@ export function DeviceSection({ fakes: { networkMonitor } }: { fakes: FakeServic
           isSelected={!isOnline}
           onPress={() => networkMonitor.setIsOnline(!isOnline)}
         />
+        {Object.entries(TILTS).map(([label, tilt]) => (
+          <Chip key={label} label={label} onPress={() => tiltSensor.emitEvent(tilt)} />
+        ))}
       </ChipGroup>
     </Card>
   );

@@ -26,12 +26,16 @@ export function removeTag(tags: readonly string[], tag: string): readonly string
 
 /** Returns up to `maxCount` distinct tags, most recently used first. */
 export function listRecentTags(sortedEntries: readonly Entry[], maxCount: number): string[] {
-  const tagsByKey = new Map<string, string>();
-  for (let index = sortedEntries.length - 1; index >= 0 && tagsByKey.size < maxCount; index--) {
+  // Case folding is slow on Hermes, so each spelling is folded only once.
+  const seenSpellings = new Set<string>();
+  let recentTags: readonly string[] = [];
+  for (let index = sortedEntries.length - 1; index >= 0 && recentTags.length < maxCount; index--) {
     for (const tag of sortedEntries[index]?.tags ?? []) {
-      const key = getTagKey(tag);
-      tagsByKey.set(key, tagsByKey.get(key) ?? tag);
+      if (!seenSpellings.has(tag)) {
+        seenSpellings.add(tag);
+        recentTags = addTag(recentTags, tag);
+      }
     }
   }
-  return [...tagsByKey.values()].slice(0, maxCount);
+  return recentTags.slice(0, maxCount);
 }

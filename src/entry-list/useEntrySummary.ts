@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { Entry } from '../entries/entry';
-import { getGoldenRank } from '../entries/goldenRank';
 import { splitNote } from '../entries/note';
 import { formatDuration } from '../i18n/formatDuration';
 import { useFormatters } from '../i18n/useFormatters';
-import { useStores } from '../storage/useStores';
+import { useGoldenRank } from '../storage/useEntries';
 import type { BadgeProps } from '../ui/Badge';
 import { getGoldenMessage, getShapeLabel } from './entryLabels';
 import { listEntryBadges } from './listEntryBadges';
@@ -22,9 +20,7 @@ export interface EntrySummary {
 export function useEntrySummary(entry: Entry): EntrySummary {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const goldenRank = useStore(useStores().entryStore, (state) =>
-    getGoldenRank(state.entries, entry),
-  );
+  const goldenRank = useGoldenRank(entry);
   return {
     title: getShapeLabel(entry.shape, t),
     duration: entry.durationSec === null ? null : formatDuration(entry.durationSec, t),

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppLockProvider } from '../app-lock/AppLockProvider';
 import { BackupProvider } from '../backup/BackupProvider';
+import { GoldenAnnouncer } from '../golden/GoldenAnnouncer';
 import { HealthWriter } from '../health/HealthWriter';
 import { useDeviceLanguage } from '../i18n/i18n';
 import { FormattersContext, useDeviceFormatters } from '../i18n/useFormatters';
@@ -29,6 +30,7 @@ function AppContent(): ReactNode {
             <BackupProvider>
               <LocationProvider>
                 <RootStack />
+                <GoldenAnnouncer />
                 <EndedSessionRedirect />
                 <LiveTimerController />
                 <ReminderScheduler />

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { TimeRange } from '../entries/days';
 import type { Entry } from '../entries/entry';
+import { getGoldenRank } from '../entries/goldenRank';
 import { selectEntriesInRange } from '../entries/sortedEntries';
 import { useStores } from './useStores';
 
@@ -24,4 +25,8 @@ export function useEntries(): readonly Entry[] {
 export function useEntriesInRange({ start, end }: TimeRange): readonly Entry[] {
   const entries = useEntries();
   return useMemo(() => selectEntriesInRange(entries, { start, end }), [entries, start, end]);
+}
+
+export function useGoldenRank(entry: Entry): number | null {
+  return useStore(useStores().entryStore, (state) => getGoldenRank(state.entries, entry));
 }
