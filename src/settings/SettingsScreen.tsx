@@ -4,6 +4,8 @@ import { AppLockRow } from '../app-lock/AppLockRow';
 import { BackupSection } from '../backup/BackupSection';
 import { CleanupSection } from '../cleanup/CleanupSection';
 import { HealthRow } from '../health/HealthRow';
+import { AboutSection } from '../help/AboutSection';
+import { MotionRow } from '../home/MotionRow';
 import { ExportRow } from '../import-export/ExportRow';
 import { ImportRow } from '../import-export/ImportRow';
 import { LocationRow } from '../location/LocationRow';
@@ -20,6 +22,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('common.tabs.settings')}>
       <ScrollContent>
         <ListSection label={t('settings.sections.logging')}>
+          <MotionRow />
           <ReminderRow />
         </ListSection>
         <ListSection label={t('settings.sections.privacy')}>
@@ -35,6 +38,7 @@ export function SettingsScreen(): ReactNode {
         <BackupSection />
         <SyncSection />
         <CleanupSection />
+        <AboutSection />
       </ScrollContent>
     </Screen>
   );
