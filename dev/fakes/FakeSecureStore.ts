@@ -1,7 +1,7 @@
-import type { SecureStore } from '../../src/services/SecureStore';
+import { InMemoryKeyValueStore } from './InMemoryKeyValueStore';
 
-export type FakeSecureStore = SecureStore;
+export type FakeSecureStore = InMemoryKeyValueStore;
 
 export function createFakeSecureStore(): FakeSecureStore {
-  return {};
+  return new InMemoryKeyValueStore();
 }
