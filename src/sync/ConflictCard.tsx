@@ -1,3 +1,103 @@
-export function ConflictCard(_props: { entryId: string }): null {
-  return null;
+import Split from 'lucide-react-native/icons/split';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Entry } from '../entries/entry';
+import { useStores } from '../storage/useStores';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { navigateBack } from '../ui/navigateBack';
+import { Notice } from '../ui/Notice';
+import { usePresentToast } from '../ui/ToastProvider';
+import { SPACING } from '../ui/tokens';
+import { useAsyncAction } from '../ui/useAsyncAction';
+import { usePresentUndoToast } from '../ui/usePresentUndoToast';
+import { resolveConflict } from './conflicts';
+import { ConflictVersion } from './ConflictVersion';
+import { isConflict } from './logRows';
+import { useSyncEngine } from './useSyncEngine';
+
+/** "unknown": the other version was removed with the account. */
+function getConflictKind(otherVersion: Entry | undefined): 'edited' | 'deleted' | 'unknown' {
+  if (otherVersion === undefined) {
+    return 'unknown';
+  }
+  return otherVersion.deletedAt === null ? 'edited' : 'deleted';
 }
+
+function ConflictChoices({ entry }: { entry: Entry }): ReactNode {
+  const { t } = useTranslation();
+  const { entryStore } = useStores();
+  const presentToast = usePresentToast();
+  const presentUndoToast = usePresentUndoToast();
+  const otherVersion = useStore(useSyncEngine().pullStateStore, (state) =>
+    state.conflictingVersions.find(({ id }) => id === entry.id),
+  );
+  const kind = getConflictKind(otherVersion);
+
+  const chooseVersion = useAsyncAction(async (version: Entry) => {
+    const { updatedAt } = await resolveConflict(entryStore, version, [
+      entry,
+      otherVersion ?? entry,
+    ]);
+    if (version.deletedAt !== null) {
+      presentUndoToast({ message: t('entry.deletion.done') }, () =>
+        entryStore.restoreEntries([{ ...entry, updatedAt }]),
+      );
+      navigateBack();
+    } else {
+      presentToast({ message: t('sync.conflict.resolved') });
+    }
+  });
+
+  return (
+    <Card>
+      <Notice
+        icon={Split}
+        title={t('entry.conflict')}
+        message={t(`sync.conflict.messages.${kind}`)}
+      />
+      {otherVersion !== undefined && kind === 'edited' ? (
+        <View style={styles.versions}>
+          <ConflictVersion
+            source="local"
+            version={entry}
+            otherVersion={otherVersion}
+            onChoose={chooseVersion}
+          />
+          <ConflictVersion
+            source="remote"
+            version={otherVersion}
+            otherVersion={entry}
+            onChoose={chooseVersion}
+          />
+        </View>
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('sync.conflict.keepEntry')}
+          onPress={() => chooseVersion(entry)}
+        />
+      )}
+      {otherVersion !== undefined && kind === 'deleted' && (
+        <Button
+          variant="danger"
+          label={t('sync.conflict.deleteEntry')}
+          onPress={() => chooseVersion(otherVersion)}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** Shows both versions of an entry that is marked as a conflict, and otherwise nothing. */
+export function ConflictCard({ entryId }: { entryId: string }): ReactNode {
+  const { entryStore } = useStores();
+  const entry = useStore(entryStore, () => entryStore.findEntry(entryId));
+  return entry !== undefined && isConflict(entry) ? <ConflictChoices entry={entry} /> : null;
+}
+
+const styles = StyleSheet.create({
+  versions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+});

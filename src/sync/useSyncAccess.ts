@@ -1,4 +1,8 @@
+import { useMemo } from 'react';
 import type { BackupTarget } from '../services/BackupTarget';
+import type { ServerAccount } from '../services/RemoteConnector';
+import { getAccountId, type AccountStore } from './accountStore';
+import { useServerAccount, useSyncEngine } from './useSyncEngine';
 
 /** What other features need from sync. */
 export interface SyncAccess {
@@ -10,12 +14,25 @@ export interface SyncAccess {
   serverBackup: { id: string; target: BackupTarget } | null;
 }
 
-const SYNC_ACCESS: SyncAccess = {
-  completePull: () => Promise.resolve(),
-  forgetAccount: () => Promise.resolve(),
-  serverBackup: null,
-};
+/** Returns a target that reads the password from the secure store on each call. */
+function createServerTarget(accountStore: AccountStore, account: ServerAccount): BackupTarget {
+  async function openTarget(): Promise<BackupTarget> {
+    return (await accountStore.openConnection(account)).backupTarget;
+  }
+  return {
+    read: async (name) => (await openTarget()).read(name),
+    write: async (name, bytes) => (await openTarget()).write(name, bytes),
+  };
+}
 
 export function useSyncAccess(): SyncAccess {
-  return SYNC_ACCESS;
+  const { accountStore, completePull, forgetAccount } = useSyncEngine();
+  const account = useServerAccount();
+  return useMemo(() => {
+    const serverBackup = account && {
+      id: getAccountId(account),
+      target: createServerTarget(accountStore, account),
+    };
+    return { completePull, forgetAccount, serverBackup };
+  }, [account, accountStore, completePull, forgetAccount]);
 }

@@ -1,0 +1,56 @@
+import type { Entry } from '../entries/entry';
+import type { PullPage, RemoteEntry } from '../services/SyncStore';
+import { listRows } from './logRows';
+import { planMerge } from './planMerge';
+import { callStore, type SyncRun } from './SyncRun';
+
+/** Returns null after a local month became unreadable or readable, so that all is compared again. */
+function getValidCursor({ entryStore, pullStateStore }: SyncRun): string | null {
+  const { cursor, unreadableMonths: knownMonths } = pullStateStore.getState();
+  const { unreadableMonths } = entryStore.getState();
+  return unreadableMonths.join() === knownMonths.join() ? cursor : null;
+}
+
+/** Writes the cursor after the entries, so that an interruption repeats the pull. */
+async function mergeShards(
+  { entryStore, pullStateStore, ancestorTracker }: SyncRun,
+  entriesByShard: PullPage['entriesByShard'],
+  cursor: string | null,
+): Promise<void> {
+  let newVersions: Entry[] = [];
+  await entryStore.applyChanges('sync', () => {
+    const localRows = listRows(entryStore.getState());
+    const plan = planMerge(localRows, entriesByShard, ancestorTracker.getAncestors);
+    newVersions = plan.conflictingVersions;
+    return { savedEntries: plan.savedEntries, purgedIds: plan.purgedIds };
+  });
+  const newIds = new Set(newVersions.map(({ id }) => id));
+  await pullStateStore.updateState(({ conflictingVersions }) => ({
+    cursor,
+    unreadableMonths: entryStore.getState().unreadableMonths,
+    conflictingVersions: conflictingVersions
+      .filter(({ id }) => !newIds.has(id))
+      .concat(newVersions),
+  }));
+}
+
+/**
+ * Pulls every page, and merges those that arrived even if a later one fails. A shard spans all
+ * months, so one merge per page would rewrite the whole local log each time.
+ */
+export async function pullChanges(run: SyncRun): Promise<void> {
+  const entriesByShard = new Map<number, readonly RemoteEntry[]>();
+  let cursor = getValidCursor(run);
+  try {
+    let page: PullPage;
+    do {
+      page = await callStore(run, (signal) => run.syncStore.pull(cursor, signal));
+      page.entriesByShard.forEach((entries, shard) => entriesByShard.set(shard, entries));
+      cursor = page.cursor;
+    } while (page.hasMore);
+  } finally {
+    if (entriesByShard.size > 0) {
+      await mergeShards(run, entriesByShard, cursor);
+    }
+  }
+}
