@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '../services/KeyValueStore';
+import { migrateLegacyValues } from './migrateLegacyValues';
 
 export const SCHEMA_VERSION = 2;
 export const SCHEMA_VERSION_KEY = 'schemaVersion';
@@ -16,7 +17,9 @@ export async function upgradeSchema(keyValueStore: KeyValueStore): Promise<void>
   if (storedVersion > SCHEMA_VERSION) {
     throw new NewerSchemaError(storedVersion);
   }
-  if (storedVersion !== SCHEMA_VERSION) {
+  // A missing version may belong to version 1 data. The version is written last, so an
+  // interrupted or incomplete migration runs again at the next launch.
+  if (storedVersion !== SCHEMA_VERSION && (await migrateLegacyValues(keyValueStore))) {
     await keyValueStore.setItem(SCHEMA_VERSION_KEY, String(SCHEMA_VERSION));
   }
 }
