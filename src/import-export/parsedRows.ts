@@ -6,7 +6,14 @@ import { ImportError, MAX_ROW_COUNT } from './ImportError';
 
 const ROWS_PER_STEP = 100;
 
-export type SkipReason = RecordErrorCode | 'deleted';
+export type SkipReason =
+  | RecordErrorCode
+  | 'deleted'
+  | 'missingDate'
+  | 'missingYear'
+  | 'invalidDate'
+  | 'noStool'
+  | 'tooManyCells';
 
 export interface RowFailure {
   reason: SkipReason;

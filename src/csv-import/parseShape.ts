@@ -1,0 +1,84 @@
+import type { Shape } from '../entries/entry';
+import { TRANSLATIONS } from '../i18n/translations';
+import {
+  foldText,
+  getLookupKey,
+  listLookupPairs,
+  MAX_VALUE_LENGTH,
+  type Synonyms,
+} from './cellText';
+import type { ValueParser } from './parseChoice';
+
+/** Descriptions that identify one shape. "Hard", "soft" and "normal" each cover several. */
+const SHAPE_SYNONYMS: Record<`${Shape}`, Synonyms> = {
+  1: [
+    'separated hard lumps, separate hard lumps, hard lumps, pellets, trozos duros separados, bolitas',
+    'bolinhas, einzelne feste kügelchen, kügelchen, petites billes dures, 羊粪状, 颗粒状, 硬球状',
+  ],
+  2: [
+    'lumpy and sausage like, lumpy sausage, sausage shaped but lumpy, salchicha grumosa',
+    'salsicha encaroçada, wurstartig klumpig, saucisse grumeleuse, 香肠状但表面凹凸',
+  ],
+  3: [
+    'sausage shaped with cracks, sausage with cracks, cracked sausage, salchicha con grietas',
+    'salsicha com rachaduras, wurstartig mit rissiger oberfläche, saucisse craquelée, 香肠状有裂纹',
+  ],
+  4: [
+    'like a smooth soft sausage or snake, like a smooth soft sousage or snake, smooth sausage',
+    'smooth and soft, salchicha lisa y blanda, salsicha lisa e macia, saucisse lisse et molle',
+    'wurstartig mit glatter oberfläche, 光滑柔软的香肠状, 香蕉状, 香蕉便',
+  ],
+  5: [
+    'soft blobs with clear cut edges, soft blobs, trozos blandos, pedaços macios',
+    'weiche klümpchen, morceaux mous, 软块状',
+  ],
+  6: ['mushy consistency with ragged edges, fluffy pieces with ragged edges, mushy, breiig, 糊状'],
+  7: [
+    'liquid with no solid pieces, entirely liquid, watery, líquido, líquida, acuosa, aquosa',
+    'flüssig, wässrig, liquide, 水样, 水样便, 水状',
+  ],
+};
+
+/** Further words of shape descriptions. Any other word after a shape's number is kept in the note. */
+const DESCRIPTION_WORDS =
+  'normal ideal loose firm nuts on its the surface in to pass stool como una suave liso blando ' +
+  'dura duro pastosa pastoso mole hart glatt weich wurst comme une dure 正常 理想 条 稀';
+
+const CHINESE_DIGITS = '一二三四五六七';
+const NUMBER_PATTERN = new RegExp(
+  '^(?:(?:bristol|bss|bsfs|stool|scale|type?|tipo|shape|form[ae]?|no|[tb#]|布里斯托|第|类型)[ .:_-]*)*' +
+    `(?:0?([1-7])(?:[.,]0+)? ?[型类级]?|([${CHINESE_DIGITS}])[型类级])(\\D*)$`,
+);
+const WORD_PATTERN = /[a-z]+|[^a-z\s,.:;()·、-]/g;
+
+function listWords(text: string): string[] {
+  return foldText(text).match(WORD_PATTERN) ?? [];
+}
+
+/** Returns a parser for "4", "Type 4", "4 - smooth" or a description. "3-4" has no shape. */
+export function createShapeParser(): ValueParser<Shape> {
+  const labels = Object.values(TRANSLATIONS).flatMap(({ entry }) => Object.entries(entry.shapes));
+  const shapesByKey = new Map([
+    ...listLookupPairs<string>(SHAPE_SYNONYMS),
+    ...labels.map(([shape, label]): [string, string] => [getLookupKey(label), shape]),
+  ]);
+  const descriptionWords = new Set(
+    listWords([DESCRIPTION_WORDS, ...Object.values(SHAPE_SYNONYMS), ...labels].flat().join(' ')),
+  );
+
+  return (text) => {
+    if (text.length > MAX_VALUE_LENGTH) {
+      return null;
+    }
+    const match = NUMBER_PATTERN.exec(foldText(text));
+    if (match === null) {
+      const shape = shapesByKey.get(getLookupKey(text));
+      return shape === undefined ? null : { value: Number(shape) as Shape, isExact: true };
+    }
+    const [, digit, chineseDigit = '', description = ''] = match;
+    return {
+      value: Number(digit ?? CHINESE_DIGITS.indexOf(chineseDigit) + 1) as Shape,
+      isExact: listWords(description).every((word) => descriptionWords.has(word)),
+    };
+  };
+}

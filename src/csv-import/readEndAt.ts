@@ -1,0 +1,60 @@
+import { MAX_DURATION_MS } from '../entries/validateEntryDraft';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../utils/timeUnits';
+import type { ColumnMap } from './assignColumns';
+import { createDurationParser } from './parseDuration';
+import {
+  createTimeParser,
+  getTimestamp,
+  parseDateTime,
+  type DateContext,
+  type DateTime,
+} from './readStart';
+import type { RowReader } from './RowReader';
+
+type ReadEndAt = (row: RowReader, start: DateTime, startAt: number) => number | null;
+
+function isValidDuration(durationMs: number): boolean {
+  return durationMs > 0 && durationMs <= MAX_DURATION_MS;
+}
+
+/** Returns a function that reads endAt from the end column, or else from the duration column. */
+export function createEndAtReader(columns: ColumnMap, context: DateContext): ReadEndAt {
+  const parseTime = createTimeParser(columns.endAt);
+  const parseDuration = createDurationParser(
+    columns.duration?.name ?? '',
+    columns.duration?.samples ?? [],
+  );
+
+  function listEndCandidates(text: string, start: DateTime): DateTime[] {
+    const dateTime = parseDateTime(text, context);
+    if (dateTime?.time) {
+      return [dateTime];
+    }
+    const endTime = parseTime(text);
+    if (endTime === null || start.time === null) {
+      return [];
+    }
+    const utcOffsetMinutes = endTime.utcOffsetMinutes ?? start.time.utcOffsetMinutes;
+    const time = { ...endTime, utcOffsetMinutes };
+    return [start.day, start.day + DAY_MS].map((day) => ({ day, time }));
+  }
+
+  return (row, start, startAt) => {
+    const endAt = listEndCandidates(row.getText(columns.endAt), start)
+      .map(getTimestamp)
+      .find((candidate) => isValidDuration(candidate - startAt));
+    const durationText = row.getText(columns.duration);
+    const durationMs = Math.round((parseDuration(durationText) ?? NaN) * SECOND_MS);
+    if (endAt !== undefined) {
+      const isRedundant = Math.abs(endAt - startAt - durationMs) < MINUTE_MS;
+      row.keepText(isRedundant ? undefined : columns.duration);
+      return endAt;
+    }
+    row.keepUnknownText(columns.endAt);
+    if (isValidDuration(durationMs)) {
+      return startAt + durationMs;
+    }
+    row.keepUnknownText(columns.duration);
+    return null;
+  };
+}

@@ -1,0 +1,122 @@
+import type { Entry, EntryDetails } from '../entries/entry';
+import { MAX_UTC_OFFSET_MINUTES, UNKNOWN_UPDATED_AT } from '../entries/entryRecord';
+import { appendLegacyValues, type LegacyValue } from '../entries/note';
+import { computeDurationSec } from '../entries/revisions';
+import { getDeviceUtcOffsetMinutes } from '../entries/timeOfDay';
+import { getDayStart } from '../entries/days';
+import { convertSourceId, createContentIdGenerator } from '../import-export/entryIds';
+import type { RowFailure } from '../import-export/parsedRows';
+import type { ColumnMap } from './assignColumns';
+import { memoizeParser, parseDecimal } from './cellText';
+import type { CsvColumn } from './csvTable';
+import { createFlagParser } from './parseChoice';
+import { createDetailsReader } from './readDetails';
+import { createEndAtReader } from './readEndAt';
+import {
+  createStartReader,
+  getTimestamp,
+  parseDateTime,
+  type DateContext,
+  type DateTime,
+} from './readStart';
+import type { RowReader } from './RowReader';
+
+const UNKNOWN_TIME: LegacyValue = { name: 'time', value: 'unknown' };
+/** A shorter id is a row counter, which unrelated files share. */
+const MIN_UNIQUE_ID_LENGTH = 12;
+
+export interface EntryContext extends DateContext {
+  columns: ColumnMap;
+  unknownColumns: readonly CsvColumn[];
+  now: number;
+}
+
+/** Returns the values that identify a row, whatever its letter case and column order. */
+function listContent(row: RowReader, details: EntryDetails, durationSec: number | null): unknown[] {
+  const { shape, color, amount, feeling, odor, bloating, placeGroup, urgency, pain } = details;
+  const { blood, stickyToilet, mucus, lat, lng, tags, note } = details;
+  const legacyTexts = row.legacyValues.map(({ value }) => value.toLowerCase()).sort();
+  return [
+    [durationSec, shape, color, amount, feeling, odor, bloating, placeGroup, urgency, pain].join(),
+    [Number(blood), Number(stickyToilet), Number(mucus), lat, lng].join(),
+    [note, ...tags, ...legacyTexts].join().toLowerCase(),
+  ];
+}
+
+/** Returns a function that converts the rows of one file, in order, to entries. */
+export function createEntryReader(context: EntryContext): (row: RowReader) => Entry | RowFailure {
+  const { columns, unknownColumns, now } = context;
+  const readStart = createStartReader(columns, context);
+  const readEndAt = createEndAtReader(columns, context);
+  const readDetails = createDetailsReader(columns);
+  const parseFlag = memoizeParser(createFlagParser());
+  const generateId = createContentIdGenerator();
+  const wallClocksBySourceId = new Map<string, number>();
+
+  function readId(row: RowReader, start: DateTime, getContent: () => unknown[]): string {
+    // The wall-clock time, unlike startAt, is the same when the file is read in another time zone.
+    const wallClock = start.day + (start.time?.wallClockMs ?? 0);
+    const sourceId = row.getText(columns.id);
+    // A row that was copied in a spreadsheet and given another time is a separate entry.
+    const isCopiedId = (wallClocksBySourceId.get(sourceId) ?? wallClock) !== wallClock;
+    if (sourceId.length < MIN_UNIQUE_ID_LENGTH || isCopiedId) {
+      return generateId([wallClock, ...getContent()]);
+    }
+    wallClocksBySourceId.set(sourceId, wallClock);
+    return convertSourceId(sourceId);
+  }
+
+  function readUtcOffset(row: RowReader, { time }: DateTime, startAt: number): number | null {
+    if (columns.utcOffsetMinutes !== undefined) {
+      const offset = parseDecimal(row.getText(columns.utcOffsetMinutes));
+      return offset !== null && Math.abs(offset) <= MAX_UTC_OFFSET_MINUTES ? offset : null;
+    }
+    // A time in UTC does not tell the zone in which it was recorded.
+    const offset = time?.utcOffsetMinutes ?? null;
+    return offset === null ? getDeviceUtcOffsetMinutes(startAt) : offset || null;
+  }
+
+  function readTimestamp(row: RowReader, column: CsvColumn | undefined): number | null {
+    const dateTime = parseDateTime(row.getText(column), context);
+    row.keepUnknownText(dateTime === null ? column : undefined);
+    return dateTime && getTimestamp(dateTime);
+  }
+
+  return (row) => {
+    const start = readStart(row);
+    if ('reason' in start) {
+      return start;
+    }
+    const hadStool = parseFlag(row.getText(columns.hadStool));
+    if (hadStool?.value === false) {
+      return { reason: 'noStool' };
+    }
+    row.keepText(hadStool?.isExact ? undefined : columns.hadStool);
+    let startAt = getTimestamp(start);
+    if (start.time === null) {
+      row.legacyValues.unshift(UNKNOWN_TIME);
+      // The default time must not put a row of this morning in the future.
+      startAt = startAt > now && getDayStart(startAt) <= now ? now : startAt;
+    }
+    const endAt = readEndAt(row, start, startAt);
+    const durationSec = computeDurationSec(startAt, endAt);
+    const details = readDetails(row);
+    const createdAt = readTimestamp(row, columns.createdAt) ?? startAt;
+    const updatedAt = readTimestamp(row, columns.updatedAt) ?? UNKNOWN_UPDATED_AT;
+    const deletedAt = readTimestamp(row, columns.deletedAt);
+    unknownColumns.forEach((column) => row.keepText(column));
+    return {
+      id: readId(row, start, () => listContent(row, details, durationSec)),
+      startAt,
+      endAt,
+      utcOffsetMinutes: readUtcOffset(row, start, startAt),
+      ...details,
+      note: appendLegacyValues(details.note, row.legacyValues),
+      durationSec,
+      createdAt,
+      updatedAt,
+      deletedAt,
+      syncState: 'local',
+    };
+  };
+}
