@@ -1,0 +1,1 @@
+export { TagComparisonScreen as default } from '../tag-comparison/TagComparisonScreen';
