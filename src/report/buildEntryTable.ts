@@ -1,16 +1,13 @@
-import type { TFunction } from 'i18next';
 import { getDayStart } from '../entries/days';
 import type { BooleanField, ChoiceField, ChoiceValue, Entry, Shape } from '../entries/entry';
 import { getRecordedWallClock } from '../entries/timeOfDay';
 import { getChoiceLabel, getShapeLabel } from '../entry-list/entryLabels';
-import type { Formatters } from '../i18n/createFormatters';
 import { formatElapsedTime } from '../i18n/formatDuration';
+import type { TextContext } from '../statistics/figureLabels';
 import { memoize } from '../utils/memoize';
 import { DAY_MS, MINUTE_MS } from '../utils/timeUnits';
 
-export interface EntryTableOptions {
-  t: TFunction;
-  formatters: Formatters;
+export interface EntryTableOptions extends TextContext {
   includesNotes: boolean;
 }
 
