@@ -1,0 +1,88 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Entry } from '../entries/entry';
+import { openEntryEditor } from '../entry-list/editorRoutes';
+import { getShapeLabel } from '../entry-list/entryLabels';
+import { formatDuration } from '../i18n/formatDuration';
+import { useTextContext } from '../statistics/useTextContext';
+import { Sticker } from '../stickers/Sticker';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { MIN_TOUCH_SIZE } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
+import type { EntryQuery } from './entryQuery';
+import { openQueryEntries } from './openQueryEntries';
+
+const MAX_ROW_COUNT = 3;
+const STICKER_SIZE = 38;
+const STICKER_GAP = 10;
+
+function EntryPreviewRow({ entry }: { entry: Entry }): ReactNode {
+  const { t, formatters } = useTextContext();
+  const dateTime = formatters.formatDateTime(entry.startAt);
+  const duration = entry.durationSec === null ? null : formatDuration(entry.durationSec, t);
+  const details = [getShapeLabel(entry.shape, t), duration].filter(Boolean).join(', ');
+  return (
+    <Touchable
+      role="button"
+      aria-label={`${dateTime}, ${details}`}
+      onPress={() => openEntryEditor(entry.id)}
+      style={styles.row}
+    >
+      <Sticker shape={entry.shape} color={entry.color} size={STICKER_SIZE} />
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{dateTime}</Text>
+        <Text variant="caption" color="secondaryText">
+          {details}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} color="secondaryText" size={18} />
+    </Touchable>
+  );
+}
+
+interface EntryPreviewListProps {
+  /** The result of `query`, sorted by startAt. */
+  entries: readonly Entry[];
+  query: EntryQuery;
+}
+
+/** The latest MAX_ROW_COUNT entries, and a button to the full list when there are more. */
+export function EntryPreviewList({ entries, query }: EntryPreviewListProps): ReactNode {
+  const { t } = useTranslation();
+  const showAllLabel = t('insights.showAll', { count: entries.length });
+  return (
+    <View>
+      {entries
+        .slice(-MAX_ROW_COUNT)
+        .reverse()
+        .map((entry) => (
+          <EntryPreviewRow key={entry.id} entry={entry} />
+        ))}
+      {entries.length > MAX_ROW_COUNT && (
+        <Touchable
+          role="button"
+          aria-label={showAllLabel}
+          onPress={() => openQueryEntries(query, entries)}
+          style={styles.showAll}
+        >
+          <Text variant="control" color="accentText">
+            {showAllLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: STICKER_GAP, paddingVertical: 6 },
+  texts: { flex: 1 },
+  showAll: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingLeft: STICKER_SIZE + STICKER_GAP,
+  },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../ui/Text';
+import { createThemedStyles } from '../ui/theme';
+import { RADII, SPACING } from '../ui/tokens';
+
+interface FigureTileProps {
+  label: string;
+  value: string;
+  caption?: string;
+  /** Draws a smaller tile, of which three fit in a row, keyed to chart bars of this colour. */
+  legendColor?: string;
+}
+
+export function FigureTile({ label, value, caption, legendColor }: FigureTileProps): ReactNode {
+  const styles = useStyles();
+  const isLegend = legendColor !== undefined;
+  return (
+    <View
+      accessible
+      aria-label={[label, value, caption].filter(Boolean).join(', ')}
+      style={[styles.tile, isLegend && styles.legendTile]}
+    >
+      {isLegend && <View style={[styles.swatch, { backgroundColor: legendColor }]} />}
+      <Text variant="small" color="secondaryText">
+        {label}
+      </Text>
+      <Text variant={isLegend ? 'control' : 'screenTitle'}>{value}</Text>
+      {caption !== undefined && (
+        <Text variant="caption" color="secondaryText">
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Lays tiles out in a row that wraps when their text does not fit. */
+export function FigureTileRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 2,
+    padding: SPACING.md,
+    borderRadius: RADII.block,
+    backgroundColor: colors.sheet,
+  },
+  legendTile: { paddingHorizontal: SPACING.sm, paddingVertical: 10, alignItems: 'center' },
+  swatch: { width: 22, height: 5, marginBottom: SPACING.xs, borderRadius: RADII.pill },
+}));

@@ -1,0 +1,109 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openNewEntryEditor } from '../entry-list/editorRoutes';
+import { isFlagged } from '../entries/flagReasons';
+import { TagComparisonCard } from '../tag-comparison/TagComparisonCard';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { CardColumn, CardColumns } from './CardColumns';
+import { ColorCard } from './ColorCard';
+import { DailyCountsCard } from './DailyCountsCard';
+import { DistributionCard } from './DistributionCard';
+import { FlagsCard } from './FlagsCard';
+import { HeatmapCard } from './HeatmapCard';
+import type { Period } from './period';
+import { ShapeCard } from './ShapeCard';
+import { SymptomsCard } from './SymptomsCard';
+import type { TabName } from './TabList';
+import { TimeOfDayCard } from './TimeOfDayCard';
+import { TotalsCard } from './TotalsCard';
+
+const MIN_ENTRY_COUNT = 3;
+
+interface TabContentProps {
+  tabName: TabName;
+  period: Period;
+}
+
+function AddEntryPrompt(texts: { title: string; message: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState illustration="insights" {...texts}>
+      <Button icon={Plus} label={t('entry.add')} onPress={openNewEntryEditor} />
+    </EmptyState>
+  );
+}
+
+function TabCards({ tabName, period }: TabContentProps): ReactNode {
+  switch (tabName) {
+    case 'overview':
+      return (
+        <CardColumns>
+          <CardColumn>
+            <TotalsCard period={period} />
+            <DailyCountsCard period={period} />
+          </CardColumn>
+          <CardColumn>
+            <HeatmapCard sortedLog={period.sortedLog} />
+          </CardColumn>
+        </CardColumns>
+      );
+    case 'habits':
+      return (
+        <CardColumns>
+          <CardColumn>
+            <TimeOfDayCard period={period} />
+            <DistributionCard measure="duration" period={period} />
+          </CardColumn>
+          <CardColumn>
+            <DistributionCard measure="interval" period={period} />
+            <TagComparisonCard />
+          </CardColumn>
+        </CardColumns>
+      );
+    case 'status':
+      return (
+        <CardColumns>
+          <CardColumn>
+            <ShapeCard period={period} />
+            <ColorCard period={period} />
+            <SymptomsCard period={period} />
+          </CardColumn>
+          <CardColumn>
+            <FlagsCard period={period} />
+          </CardColumn>
+        </CardColumns>
+      );
+  }
+}
+
+/** A tab's cards or its empty state. Flagged entries are listed even below MIN_ENTRY_COUNT. */
+export function TabContent({ tabName, period }: TabContentProps): ReactNode {
+  const { t } = useTranslation();
+  const missingCount = MIN_ENTRY_COUNT - period.sortedLog.length;
+  if (missingCount > 0) {
+    return (
+      <>
+        {tabName === 'status' && period.entries.some(isFlagged) && <FlagsCard period={period} />}
+        <AddEntryPrompt
+          title={t('insights.notEnoughData.title')}
+          message={t('insights.notEnoughData.message', { count: missingCount })}
+        />
+      </>
+    );
+  }
+  if (period.entries.length === 0) {
+    return (
+      <>
+        <AddEntryPrompt
+          title={t('insights.emptyPeriod.title')}
+          message={t('insights.emptyPeriod.message')}
+        />
+        {tabName === 'overview' && <HeatmapCard sortedLog={period.sortedLog} />}
+        {tabName === 'habits' && <TagComparisonCard />}
+      </>
+    );
+  }
+  return <TabCards tabName={tabName} period={period} />;
+}
