@@ -1,0 +1,84 @@
+import type { ParsedRows } from '../import-export/parsedRows';
+import type { BackupTarget } from '../services/BackupTarget';
+import { runInTimeSlices, type IncrementalTask } from '../utils/incrementalTask';
+import { parseBackupText } from './parseBackupText';
+
+export const CURRENT_FILE_NAME = 'backup.json';
+const PREVIOUS_FILE_NAME = 'backup.previous.json';
+const MARKDOWN_FILE_NAME = 'backup.md';
+const BYTES_PER_STEP = 65_536;
+
+interface BackupFile {
+  bytes: Uint8Array;
+  /** Null when the file is unreadable. */
+  rows: ParsedRows | null;
+}
+
+export interface StoredBackup {
+  /** The content of the newest readable generation, or null if there is none. */
+  rows: ParsedRows | null;
+  /** True when the newest generation exists and is unreadable. */
+  isUnreadable: boolean;
+  /** The bytes to keep as the previous generation when backup.json is overwritten. */
+  retainedBytes: Uint8Array | null;
+}
+
+async function readBackupFile(target: BackupTarget, name: string): Promise<BackupFile | null> {
+  const bytes = await target.read(name);
+  return bytes && { bytes, rows: await parseBackupText(new TextDecoder().decode(bytes)) };
+}
+
+export async function readStoredBackup(target: BackupTarget): Promise<StoredBackup> {
+  const current = await readBackupFile(target, CURRENT_FILE_NAME);
+  if (current?.rows) {
+    return { rows: current.rows, isUnreadable: false, retainedBytes: current.bytes };
+  }
+  const previous = await readBackupFile(target, PREVIOUS_FILE_NAME);
+  if (previous?.rows) {
+    return { rows: previous.rows, isUnreadable: current !== null, retainedBytes: null };
+  }
+  return {
+    rows: null,
+    isUnreadable: current !== null || previous !== null,
+    retainedBytes: current?.bytes ?? null,
+  };
+}
+
+function* areBytesEqual(first: Uint8Array, second: Uint8Array): IncrementalTask<boolean> {
+  for (let startIndex = 0; startIndex < first.length; startIndex += BYTES_PER_STEP) {
+    yield startIndex / first.length;
+    const endIndex = Math.min(startIndex + BYTES_PER_STEP, first.length);
+    for (let index = startIndex; index < endIndex; index++) {
+      if (first[index] !== second[index]) {
+        return false;
+      }
+    }
+  }
+  return first.length === second.length;
+}
+
+async function writeVerifiedFile(
+  target: BackupTarget,
+  name: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  await target.write(name, bytes);
+  const storedBytes = await target.read(name);
+  if (storedBytes === null || !(await runInTimeSlices(areBytesEqual(bytes, storedBytes)))) {
+    throw new Error(`"${name}" differs from the ${bytes.length} bytes that were written`);
+  }
+}
+
+/** Writes a new generation. At every step, one of the two JSON files is complete. */
+export async function writeBackupFiles(
+  target: BackupTarget,
+  { retainedBytes }: StoredBackup,
+  texts: { json: string; markdown: string },
+): Promise<void> {
+  const encoder = new TextEncoder();
+  if (retainedBytes !== null) {
+    await writeVerifiedFile(target, PREVIOUS_FILE_NAME, retainedBytes);
+  }
+  await writeVerifiedFile(target, CURRENT_FILE_NAME, encoder.encode(texts.json));
+  await target.write(MARKDOWN_FILE_NAME, encoder.encode(texts.markdown));
+}
