@@ -1,0 +1,1 @@
+export { DeleteEverythingScreen as default } from '../../cleanup/DeleteEverythingScreen';

@@ -1,0 +1,1 @@
+export { DeleteRangeScreen as default } from '../../cleanup/DeleteRangeScreen';
