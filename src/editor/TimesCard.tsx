@@ -13,7 +13,7 @@ import { Icon } from '../ui/Icon';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Text } from '../ui/Text';
 import { useDraftValue, useUpdateDraft } from './draftStore';
-import { moveStart, replaceDate } from './draftTimes';
+import { moveStart, replaceDate, replaceEndTime, replaceTime } from './draftTimes';
 import { TimestampRow } from './TimestampRow';
 import { MINUTE_MS } from '../utils/timeUnits';
 
@@ -52,8 +52,20 @@ export function TimesCard(): ReactNode {
           </Text>
         )}
       </View>
-      <TimestampRow boundary="start" timestamp={startAt} onChange={setStart} />
-      {endAt !== null && <TimestampRow boundary="end" timestamp={endAt} onChange={setEnd} />}
+      <TimestampRow
+        boundary="start"
+        timestamp={startAt}
+        onPickDate={(pickedAt) => setStart(replaceDate(startAt, pickedAt))}
+        onPickTime={(pickedAt) => setStart(replaceTime(startAt, pickedAt))}
+      />
+      {endAt !== null && (
+        <TimestampRow
+          boundary="end"
+          timestamp={endAt}
+          onPickDate={(pickedAt) => setEnd(replaceDate(endAt, pickedAt))}
+          onPickTime={(pickedAt) => setEnd(replaceEndTime(startAt, endAt, pickedAt))}
+        />
+      )}
       <ChipGroup>
         {getDayStart(startAt) === today && (
           <Chip

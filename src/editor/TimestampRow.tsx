@@ -5,16 +5,21 @@ import { useServices } from '../services/useServices';
 import { ChipGroup } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';
-import { replaceDate, replaceTime } from './draftTimes';
 import { useFieldError } from './useFieldError';
 
 interface TimestampRowProps {
   boundary: 'start' | 'end';
   timestamp: number;
-  onChange: (timestamp: number) => void;
+  onPickDate: (pickedAt: number) => void;
+  onPickTime: (pickedAt: number) => void;
 }
 
-export function TimestampRow({ boundary, timestamp, onChange }: TimestampRowProps): ReactNode {
+export function TimestampRow({
+  boundary,
+  timestamp,
+  onPickDate,
+  onPickTime,
+}: TimestampRowProps): ReactNode {
   const { t } = useTranslation();
   const { DateTimeField } = useServices();
   const errorMessage = useFieldError(`${boundary}At`);
@@ -29,13 +34,13 @@ export function TimestampRow({ boundary, timestamp, onChange }: TimestampRowProp
             mode="date"
             label={t(`editor.${boundary}Date`)}
             value={timestamp}
-            onChange={(picked) => onChange(replaceDate(timestamp, picked))}
+            onChange={onPickDate}
           />
           <DateTimeField
             mode="time"
             label={t(`editor.${boundary}Time`)}
             value={timestamp}
-            onChange={(picked) => onChange(replaceTime(timestamp, picked))}
+            onChange={onPickTime}
           />
         </ChipGroup>
       </View>

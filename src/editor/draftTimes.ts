@@ -1,6 +1,8 @@
+import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import type { EntryDraft } from '../entries/entry';
 import { getDeviceUtcOffsetMinutes } from '../entries/timeOfDay';
+import { isValidEnd } from '../entries/validateEntryDraft';
 
 export type DraftTimes = Pick<EntryDraft, 'startAt' | 'endAt' | 'utcOffsetMinutes'>;
 
@@ -26,6 +28,16 @@ export function replaceTime(timestamp: number, timeSource: number): number {
     return timestamp;
   }
   return date.setHours(time.getHours(), time.getMinutes());
+}
+
+/** replaceTime for `endAt`, moved across midnight if only that gives a valid duration. */
+export function replaceEndTime(startAt: number, endAt: number, timeSource: number): number {
+  const candidates = [endAt, addDays(endAt, 1).getTime(), addDays(endAt, -1).getTime()].map(
+    (timestamp) => replaceTime(timestamp, timeSource),
+  );
+  return (
+    candidates.find((candidate) => isValidEnd(startAt, candidate)) ?? replaceTime(endAt, timeSource)
+  );
 }
 
 /** Sets startAt and keeps the duration. An offset from another time zone, or none, is kept. */

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../utils/timeUnits';
 import type { EntryDraft } from './entry';
 import { createEntryDraft } from './revisions';
-import { MAX_DURATION_MS } from './validateEntryDraft';
+import { isValidEnd } from './validateEntryDraft';
 
 /** A timed visit that has not been saved yet. The entry that it becomes takes its id. */
 export interface ActiveSession {
@@ -18,6 +18,5 @@ export function getElapsedSeconds(startAt: number, now: number): number {
 
 /** Returns the session's draft. endAt is null when the timed duration is not a valid one. */
 export function createSessionDraft({ id, startAt, endAt }: ActiveSession): EntryDraft {
-  const hasValidEnd = endAt !== null && endAt > startAt && endAt - startAt <= MAX_DURATION_MS;
-  return createEntryDraft(id, startAt, hasValidEnd ? endAt : null);
+  return createEntryDraft(id, startAt, isValidEnd(startAt, endAt) ? endAt : null);
 }

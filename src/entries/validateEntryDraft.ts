@@ -24,7 +24,7 @@ function validateStart({ startAt }: EntryDraft, now: number): DraftErrors['start
   return startAt >= MIN_START_AT ? undefined : 'startTooEarly';
 }
 
-function validateEnd({ startAt, endAt }: EntryDraft): DraftErrors['endAt'] {
+function validateEnd(startAt: number, endAt: number | null): DraftErrors['endAt'] {
   if (endAt === null) {
     return undefined;
   }
@@ -32,6 +32,10 @@ function validateEnd({ startAt, endAt }: EntryDraft): DraftErrors['endAt'] {
     return 'endNotAfterStart';
   }
   return endAt - startAt > MAX_DURATION_MS ? 'durationTooLong' : undefined;
+}
+
+export function isValidEnd(startAt: number, endAt: number | null): boolean {
+  return validateEnd(startAt, endAt) === undefined;
 }
 
 function validateNote(note: string): DraftErrors['note'] {
@@ -50,7 +54,7 @@ export function validateTags(tags: readonly string[]): DraftErrors['tags'] {
 export function validateEntryDraft(draft: EntryDraft, now: number): DraftErrors {
   return {
     startAt: validateStart(draft, now),
-    endAt: validateEnd(draft),
+    endAt: validateEnd(draft.startAt, draft.endAt),
     note: validateNote(draft.note),
     tags: validateTags(draft.tags),
   };
