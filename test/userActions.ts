@@ -21,6 +21,14 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Presses twice before any promise or render of the first press has completed. */
+export async function doublePressButton(name) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+}
+
 export async function longPressButton(name) {
   fireEvent(screen.getByRole('button', { name }), 'longPress');
   await flushUpdates();
