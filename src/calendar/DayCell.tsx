@@ -64,7 +64,7 @@ export const DayCell = memo(function DayCell({
           <View style={[styles.countBadge, entryCount > 1 && styles.severalBadge]}>
             <Text
               variant="micro"
-              color={entryCount > 1 ? 'onInverseSurface' : 'secondaryText'}
+              color={entryCount > 1 ? 'card' : 'secondaryText'}
               maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
             >
               {entryCount}
@@ -105,5 +105,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.track,
   },
-  severalBadge: { backgroundColor: colors.inverseSurface },
+  severalBadge: { backgroundColor: colors.text },
 }));

@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { logError } from '../utils/logError';
+import { useIsScreenReaderEnabled } from '../utils/useIsScreenReaderEnabled';
 import { FadeInView } from './FadeInView';
 import { TAB_BAR_HEIGHT, useBottomMargin } from './layout';
 import { Text } from './Text';
@@ -23,14 +23,9 @@ export function Toast({
 }: ToastOptions & { onHide: () => void }): ReactNode {
   const styles = useStyles();
   const bottom = useBottomMargin() + TAB_BAR_HEIGHT + SPACING.sm;
-  const [isScreenReaderOn, setIsScreenReaderOn] = useState(false);
+  const isScreenReaderOn = useIsScreenReaderEnabled();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-    AccessibilityInfo.isScreenReaderEnabled().then(setIsScreenReaderOn, (error) =>
-      logError('Reading the screen reader state failed', error),
-    );
-  }, [message]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
   useEffect(() => {
     const timer = setTimeout(onHide, isScreenReaderOn ? SCREEN_READER_TIMEOUT_MS : TIMEOUT_MS);
