@@ -10,13 +10,12 @@ import { parseImportText, readFileText, type ParsedFile } from '../src/file-impo
 import { TRANSLATIONS } from '../src/i18n/translations';
 import { importEntries } from '../src/import-export/importEntries';
 import { buildExportRecords } from '../src/import-export/jsonExport';
-import '../src/polyfills';
 import { openStores } from '../src/storage/openStores';
 import { runSynchronously } from '../src/utils/incrementalTask';
 
 const USAGE =
   'Usage: npm run --silent import:preview -- [--date-order dayFirst|monthFirst] ' +
-  '[--date-column N] [--time-column N|none] [--shape-column N|none] FILE...';
+  '[--date-column N] [--time-column N|none] [--shape-column N|none] [--repeat-dates] FILE...';
 
 function parseArguments(): { filePaths: string[]; options: CsvOptions } {
   const stringOption = { type: 'string' } as const;
@@ -27,6 +26,7 @@ function parseArguments(): { filePaths: string[]; options: CsvOptions } {
       'date-column': stringOption,
       'time-column': stringOption,
       'shape-column': stringOption,
+      'repeat-dates': { type: 'boolean' },
     },
   });
   const dateOrder = values['date-order'];
@@ -45,7 +45,10 @@ function parseArguments(): { filePaths: string[]; options: CsvOptions } {
       selection[kind] = value === 'none' ? null : Number(value) - 1;
     }
   }
-  return { filePaths: positionals, options: { dateOrder, selection } };
+  return {
+    filePaths: positionals,
+    options: { dateOrder, selection, shouldRepeatDates: values['repeat-dates'] },
+  };
 }
 
 /** Returns the question that the app's preview would ask, with the option that answers it. */

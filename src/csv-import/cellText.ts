@@ -28,13 +28,18 @@ export function splitSynonyms(synonyms: Synonyms): string[] {
   return synonyms.flatMap((list) => list.split(', '));
 }
 
-/** Returns a [lookup key, value] pair for each synonym in `synonymsByValue`. */
-export function listLookupPairs<Value extends string>(
+/** Returns a [synonym, value] pair for each synonym in `synonymsByValue`. */
+export function listSynonymPairs<Value extends string>(
   synonymsByValue: Partial<Record<Value, Synonyms>>,
 ): [string, Value][] {
   return (Object.entries(synonymsByValue) as [Value, Synonyms][]).flatMap(([value, synonyms]) =>
-    splitSynonyms(synonyms).map((synonym): [string, Value] => [getLookupKey(synonym), value]),
+    splitSynonyms(synonyms).map((synonym): [string, Value] => [synonym, value]),
   );
+}
+
+/** Returns the values of `pairs` by the lookup key of their synonym. A later pair wins. */
+export function indexByLookupKey<Value>(pairs: readonly [string, Value][]): Map<string, Value> {
+  return new Map(pairs.map(([synonym, value]) => [getLookupKey(synonym), value]));
 }
 
 /** Parses a number with a decimal point or a decimal comma. */

@@ -8,9 +8,9 @@ export const YES_WORDS: Synonyms = [
   'sí, s, verdadero, sim, verdadeiro, ja, j, wahr, oui, vrai, 是, 是的, 有',
 ];
 export const NO_WORDS: Synonyms = [
-  'no, n, false, f, 0, none, nil, nope, absent, unchecked, ☐',
-  'falso, nada, ninguno, ninguna, não, nenhum, nenhuma, ausente',
-  'nein, falsch, kein, keine, keiner, keins, non, faux, aucun, aucune, 否, 无, 無, 没有, 不, 不是',
+  'no, n, false, f, 0, none, not, nil, nope, absent, none seen, not at all, unchecked, ☐',
+  'falso, nada, ninguno, ninguna, sin, não, nenhum, nenhuma, ausente, sem, ohne, sans, pas',
+  'nein, falsch, kein, keine, keiner, keins, non, faux, aucun, aucune, 否, 无, 無, 没有, 没, 不, 不是',
 ];
 export const SOME_WORDS: Synonyms = [
   'some, a little, little, a bit, algo, un poco, poco, poca, um pouco, pouco, pouca, algum, alguma',
@@ -25,15 +25,24 @@ export const STRONG_WORDS: Synonyms = [
   'stark, starke, viel, fort, beaucoup, 强, 强烈, 很多',
 ];
 export const SEVERE_WORDS: Synonyms = [
+  'very, muy, sehr, très, 很, 非常',
   'severe, very strong, intense, high, heavy, extreme, muy fuerte, intenso, intensa, severo, severa',
   'muito forte, sehr stark, heftig, très fort, très forte, sévère, 重, 严重, 重度, 剧烈',
 ];
 /** Descriptions that imply that blood or mucus was present. */
 export const TRACE_WORDS: Synonyms = [
   'trace, traces, spot, spots, spotting, streak, streaks, drops, small amount, minimal, tiny bit',
+  'small, tiny, tiny amount, a few drops, when wiping, on tissue',
   'on paper, on the paper, on toilet paper, on wiping, in bowl, in stool, bright red, dark red',
   'trazas, rastros, gotas, en el papel, traços, vestígios, no papel',
   'spur, spuren, am papier, hellrot, sur le papier, 微量, 血丝, 鲜血, 纸上有血, 大量',
+];
+
+/** Phrases with which a chart records a day without a bowel movement. */
+export const NO_STOOL_WORDS: Synonyms = [
+  'bno, bowels not open, bowels not opened, no bm, no bowel movement, no movement, no stool',
+  'no poo, no poop, did not go, didn’t go, sin deposición, no hubo, não evacuou, não evacuei',
+  'kein stuhl, kein stuhlgang, pas de selle, pas de selles, 未排便, 无排便, 没有排便, 没拉',
 ];
 
 /** Words that equal a value. The value itself and its label in each language match too. */
@@ -72,10 +81,13 @@ export const EXACT_SYNONYMS: ChoiceSynonyms = {
     ],
     normal: ['normale, 正常, 一般'],
     strained: [
-      'straining, con esfuerzo, esfuerzo, com esforço, esforço, angestrengt, anstrengend, gepresst',
+      'straining, had to strain, con esfuerzo, esfuerzo, com esforço, esforço, angestrengt, anstrengend, gepresst',
       'avec effort, effort, forcé, 费力, 用力, 吃力',
     ],
-    incomplete: ['incompleto, incompleta, unvollständig, incomplet, 不尽, 未排净, 排不尽, 没拉完'],
+    incomplete: [
+      'incompleto, incompleta, unvollständig, incomplet, évacuation incomplète',
+      '不尽, 未排净, 排不尽, 没拉完, 没拉干净',
+    ],
     painful: ['doloroso, dolorosa, dolorido, schmerzhaft, douloureux, douloureuse, 疼痛, 痛'],
   },
   odor: {
@@ -146,7 +158,11 @@ export const APPROXIMATE_SYNONYMS: ChoiceSynonyms = {
     large: ['xl, huge, enorme, muy grande, muito grande, sehr viel, sehr groß, très grande, 很多'],
   },
   feeling: {},
-  odor: { mild: NO_WORDS, strong: [...SEVERE_WORDS, 'foul'] },
+  odor: {
+    mild: NO_WORDS,
+    normal: ['usual, unauffällig'],
+    strong: [...SEVERE_WORDS, 'foul, stinky, fétido, übel, übelriechend, nauséabonde, 恶臭'],
+  },
   bloating: { some: [...YES_WORDS, ...MILD_WORDS], 'a lot': SEVERE_WORDS },
   placeGroup: {
     work: ['oficina, escritório, büro, bureau, 办公室'],

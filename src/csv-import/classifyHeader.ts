@@ -1,8 +1,8 @@
 import { TRANSLATIONS } from '../i18n/translations';
 import {
   foldText,
-  getLookupKey,
-  listLookupPairs,
+  indexByLookupKey,
+  listSynonymPairs,
   MAX_VALUE_LENGTH,
   memoizeParser,
   splitSynonyms,
@@ -15,8 +15,11 @@ import {
 } from './headerSynonyms';
 import { splitHeaderUnit } from './parseDuration';
 
-const BRACKETED_TEXT_PATTERN = /\([^)]*\)|\[[^\]]*\]/g;
+/** A hint at the expected answer: any text in brackets, "Y/N", "ja/nein" or "S/M/L". */
+const HINT_PATTERN =
+  /\([^)]*\)|\[[^\]]*\]|\b(?:[ysjo]|yes|sim?|ja|oui) ?(?:\/|o[ru]?|oder) ?(?:n|non?|nao|nein)\b|\bs\/m\/l\b|[是有]\/[否无]|\b\d to \d+|\bout of \d+/g;
 const WORD_PATTERN = /[a-z]+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
+const LIST_SEPARATOR_PATTERN = /[/&+,、]| (?:and|or|y|e|und|oder|et|ou) /;
 const BRISTOL_PATTERN = /bristol|布里斯托/;
 
 export type ClassifyHeader = (header: string) => HeaderKind | undefined;
@@ -25,24 +28,33 @@ function listFieldLabelPairs(): [string, HeaderKind][] {
   return Object.values(TRANSLATIONS)
     .flatMap(({ entry }) => Object.entries(entry.fields))
     .filter(([field]) => field in HEADER_SYNONYMS)
-    .map(([field, label]) => [getLookupKey(label), field as HeaderKind]);
+    .map(([field, label]) => [label, field as HeaderKind]);
 }
 
-/** Returns a function that matches whole headers, ignoring punctuation, brackets and stop words. */
+/** Returns a function that matches whole headers, ignoring punctuation, hints and stop words. */
 export function createHeaderClassifier(): ClassifyHeader {
-  const kindsByKey = new Map([
+  const kindsByKey = indexByLookupKey([
     ...listFieldLabelPairs(),
-    ...listLookupPairs<HeaderKind>(HEADER_SYNONYMS),
+    ...listSynonymPairs<HeaderKind>(HEADER_SYNONYMS),
   ]);
   const stopWords = new Set(splitSynonyms(HEADER_STOP_WORDS));
 
   function findKind(foldedHeader: string): HeaderKind | undefined {
-    const words = foldedHeader.replace(BRACKETED_TEXT_PATTERN, ' ').match(WORD_PATTERN) ?? [];
+    const words = foldedHeader.replace(HINT_PATTERN, ' ').match(WORD_PATTERN) ?? [];
     const contentWords = words.filter((word) => !stopWords.has(word));
     return (
       kindsByKey.get(words.join('')) ??
       kindsByKey.get(contentWords.join('').replace(CHINESE_HEADER_STOP_WORDS, ''))
     );
+  }
+
+  /** "Notes/Symptoms" is a note, but "Blood/Mucus" is neither of its parts. */
+  function findListKind(foldedHeader: string): HeaderKind | undefined {
+    const kinds = foldedHeader.split(LIST_SEPARATOR_PATTERN).map(findKind);
+    if (kinds.includes('note')) {
+      return 'note';
+    }
+    return new Set(kinds).size === 1 ? kinds[0] : undefined;
   }
 
   return memoizeParser((header) => {
@@ -57,6 +69,8 @@ export function createHeaderClassifier(): ClassifyHeader {
       }
     }
     const foldedHeader = foldText(header);
-    return BRISTOL_PATTERN.test(foldedHeader) ? 'shape' : findKind(foldedHeader);
+    return BRISTOL_PATTERN.test(foldedHeader)
+      ? 'shape'
+      : (findKind(foldedHeader) ?? findListKind(foldedHeader));
   });
 }

@@ -14,6 +14,7 @@ import type { CsvRow } from './csvRows';
 import { readCsvTable, type CsvColumn } from './csvTable';
 import { parseDateCell, type DateOrder } from './parseDateText';
 import { createEntryReader } from './readEntry';
+import { repeatDates } from './repeatDates';
 import { RowReader } from './RowReader';
 import { scanDates, type AmbiguousDate } from './scanDates';
 import { alignCells, assertTableIsReadable, isRecognizedLog } from './tableChecks';
@@ -24,6 +25,8 @@ const MAX_UNKNOWN_VALUE_COUNT = 1000;
 export interface CsvOptions {
   dateOrder?: Exclude<DateOrder, 'yearFirst'>;
   selection?: ColumnSelection;
+  /** Gives a row without a date the date above it. By default such a row is skipped. */
+  shouldRepeatDates?: boolean;
 }
 
 export type CsvQuestion = 'dateColumn' | 'shapeColumn' | 'dateOrder';
@@ -36,6 +39,8 @@ export interface CsvAnalysis {
   /** The first distinct cells of known columns that have no counterpart. */
   unknownValues: LegacyValue[];
   ambiguousDate: AmbiguousDate | null;
+  /** True if CsvOptions.shouldRepeatDates affects the result. */
+  canRepeatDates: boolean;
   /** While an answer is missing from CsvOptions, no row is converted. */
   openQuestion: CsvQuestion | null;
 }
@@ -74,7 +79,15 @@ export function* readCsvFile(
   const parseDate = memoizeParser(parseDateCell);
   const { inferredOrder, ambiguousDate } = yield* scanDates(rows, columnMap, parseDate);
   const unknownColumns = listUnknownColumns(columns, columnMap);
-  const structure = { columns, columnMap, unknownColumns, unknownValues: [], ambiguousDate };
+  const filledRows = repeatDates(rows, columnMap);
+  const structure = {
+    columns,
+    columnMap,
+    unknownColumns,
+    unknownValues: [],
+    ambiguousDate,
+    canRepeatDates: filledRows !== null,
+  };
   const analysis = { ...structure, openQuestion: findOpenQuestion(structure, options) };
   if (analysis.openQuestion !== null) {
     return { entries: [], skippedRows: [], analysis };
@@ -103,6 +116,10 @@ export function* readCsvFile(
     return result;
   }
 
-  const parsedRows = yield* parseRows(rows, parseRow, now);
+  const parsedRows = yield* parseRows(
+    (options.shouldRepeatDates && filledRows) || rows,
+    parseRow,
+    now,
+  );
   return { ...parsedRows, analysis: { ...analysis, unknownValues: [...unknownValues.values()] } };
 }

@@ -29,6 +29,8 @@ export const CHINESE_WEEKDAY_NAMES = '(?:星期|礼拜|周|週)[一二三四五�
 /** Words between a weekday, a date and a time. */
 export const CONNECTOR_WORDS = 'at|on|the|a las?|el|as|a|um|den|le';
 
+export const NOON_NAMES = 'noon|midday|mediodia|meio[- ]dia|midi';
+
 export const DAY_PERIOD_NAMES = {
   am: 'a\\.? ?m\\.?|a|(?:in the )?morning|de la (?:manana|madrugada)|da (?:manha|madrugada)|morgens|vorm\\.?|vormittags|fruh|du matin|上午|早上|早晨|清晨|凌晨|早',
   pm: "p\\.? ?m\\.?|p|(?:in the )?afternoon|de la tarde|da tarde|nachm\\.?|nachmittags|de l['’]apres-midi|下午",

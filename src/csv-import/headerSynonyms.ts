@@ -4,12 +4,13 @@ import type { Synonyms } from './cellText';
 export const HEADER_STOP_WORDS: Synonyms = [
   'a, an, the, of, in, it, is, was, were, there, any, did, do, you, your, my, what, which, have',
   'had, see, go, occur, happen, take, present, presence, visible, level, stool, stools, poo, poop',
-  'bowel, movement, motion, bm, visit, event, entry, optional',
+  'bowel, movement, motion, bm, visit, event, entry, optional, seen, notice, noticed, passed',
+  'experience, score, rating, severity, intensity, approx, approximate, estimated',
   'de, del, la, las, el, los, en, que, cual, fue, era, hubo, habia, hay, presencia, nivel, heces',
-  'caca, deposicion, deposiciones, evacuacion, ocurrio',
-  'da, das, o, na, nas, qual, foi, houve, teve, presenca, fezes, coco, evacuacao, aconteceu',
+  'caca, deposicion, deposiciones, evacuacion, ocurrio, tuviste, intensidad, aprox',
+  'da, das, o, na, nas, qual, foi, houve, teve, presenca, fezes, coco, evacuacao, aconteceu, voce',
   'der, des, die, im, am, war, es, gab, welche, welcher, vorhanden, stuhl, stuhls, stuhlgang',
-  'stuhlgangs, du, d, l, le, les, dans, quel, quelle, niveau, selle, selles',
+  'stuhlgangs, beim, du, d, l, le, les, dans, quel, quelle, niveau, intensite, selle, selles',
 ];
 export const CHINESE_HEADER_STOP_WORDS =
   /大便|排便|粪便|便便|如厕|是否有?|有无|有没有|程度|情况|的/g;
@@ -61,12 +62,15 @@ export const HEADER_SYNONYMS = {
     'menge, stuhlmenge, größe, groesse, quantité, taille, 量, 便量, 分量, 份量, 数量, 大小',
   ],
   feeling: [
-    'feeling, feel, how feel, sensation, sensación, sensação, gefühl, gefuehl, empfinden, ressenti',
+    'feeling, feel, how feel, sensation, sensación, cómo te sentiste, sensação, como se sentiu',
+    'gefühl, gefuehl, empfinden, ressenti',
     '感觉, 感受',
   ],
   odor: ['odor, odour, smell, olor, cheiro, geruch, odeur, 气味, 臭味'],
   bloating: [
-    'bloating, bloated, hinchazón, distensión, inchaço, distensão, blähungen, blaehungen, blähbauch',
+    'bloating, bloated, bloat, gas bloating, bloating gas, hinchazón, hinchazón abdominal, distensión',
+    'distensión abdominal, inchaço, inchaço abdominal, distensão, distensão abdominal',
+    'blähungen, blaehungen, blähbauch, aufgebläht',
     'ballonnement, ballonnements, 腹胀, 胀气',
   ],
   placeGroup: [
@@ -75,14 +79,16 @@ export const HEADER_SYNONYMS = {
   ],
   urgency: [
     'urgency, urgent, urge, urgencia, urgente, dringlichkeit, drang, stuhldrang, dringend, urgence',
-    '紧迫感, 急迫感, 紧急, 急迫, 紧迫, 便意',
+    'envie pressante, impériosité, 紧迫感, 急迫感, 紧急, 急迫, 紧迫, 便意',
   ],
   pain: [
-    'pain, painful, abdominal pain, dolor, dolor abdominal, dor, dor abdominal',
-    'schmerz, schmerzen, bauchschmerzen, douleur, douleurs, douleur abdominale, 疼痛, 腹痛',
+    'pain, painful, pain scale, pain discomfort, pain cramps, pain cramping, abdominal pain',
+    'stomach pain, belly pain, tummy pain, dolor, dolor abdominal, dor, dor abdominal, dor ao evacuar',
+    'schmerz, schmerzen, bauchschmerzen, douleur, douleurs, douleur abdominale',
+    'douleurs abdominales, mal au ventre, maux de ventre, 疼痛, 腹痛, 肚子疼, 肚子痛',
   ],
   blood: [
-    'blood, bleeding, sangre, sangrado, sangue, sangramento, blut, blutung, sang, saignement',
+    'blood, bleeding, rectal bleeding, sangre, sangrado, sangue, sangramento, blut, blutung, sang, saignement',
     '血, 便血, 带血, 出血, 有血, 血迹',
   ],
   mucus: ['mucus, mucous, moco, mucosidad, muco, schleim, glaire, glaires, 黏液, 粘液'],
@@ -92,15 +98,16 @@ export const HEADER_SYNONYMS = {
   ],
   hadStool: [
     'there was stool, stool, bowel movement, bowels opened, bm, poop, pooped, poo, did you poop',
+    'number of bms, number of stools, number of bowel movements, bowels open',
     'deposición, evacuación, evacuou, evacuação, stuhl, stuhlgang, selle, selles',
-    '排便, 大便, 是否排便, 有无排便',
+    '排便, 大便, 是否排便, 有无排便, 排便次数, 大便次数',
   ],
   tags: ['tags, labels, etiquetas, marcadores, schlagwörter, stichwörter, étiquettes, 标签'],
   note: [
     'note, notes, extra notes, additional notes, other notes, comment, comments, remarks, memo',
     'nota, notas, comentario, comentarios, observación, observaciones',
     'observação, observações, obs, anotações',
-    'notiz, notizen, bemerkung, bemerkungen, anmerkung, anmerkungen, kommentar, kommentare',
+    'notiz, notizen, bemerkung, bemerkungen, anmerkung, anmerkungen, kommentar, kommentare, sonstiges',
     'remarque, remarques, commentaire, commentaires, observation, observations',
     '备注, 備註, 笔记, 说明',
   ],

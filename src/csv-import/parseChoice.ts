@@ -1,7 +1,15 @@
-import { CHOICE_VALUES, type ChoiceField } from '../entries/entry';
+import { CHOICE_VALUES, type BooleanField, type ChoiceField } from '../entries/entry';
 import { LEGACY_MAP } from '../entries/legacyValues';
 import { TRANSLATIONS } from '../i18n/translations';
-import { getLookupKey, listLookupPairs, parseDecimal } from './cellText';
+import {
+  foldText,
+  getLookupKey,
+  indexByLookupKey,
+  listSynonymPairs,
+  MAX_VALUE_LENGTH,
+  parseDecimal,
+  splitSynonyms,
+} from './cellText';
 import {
   APPROXIMATE_SYNONYMS,
   EXACT_SYNONYMS,
@@ -13,9 +21,12 @@ import {
   TRACE_WORDS,
   YES_WORDS,
 } from './choiceSynonyms';
+import { HEADER_SYNONYMS, type HeaderKind } from './headerSynonyms';
 
-/** Separates "yes" from the remark in "yes, a little" and "Yes (on paper)". */
-const REMARK_SEPARATOR_PATTERN = /[,;:(，（]| [-–] /;
+/** Separates the clauses of "yes, a little", "Red (beetroot)" and "2 - moderate". */
+const CLAUSE_SEPARATOR_PATTERN = /[,;:=()]| - /;
+/** The endings of gender, number and case: "fortes", "escura", "starker". */
+const INFLECTION_PATTERN = /([a-z]{3})(?:[aeo]s?|e[nr]|s)\b/g;
 
 export interface ValueMatch<Value> {
   value: Value;
@@ -25,16 +36,59 @@ export interface ValueMatch<Value> {
 
 export type ValueParser<Value> = (text: string) => ValueMatch<Value> | null;
 
+type SynonymPairs = [synonym: string, value: string][];
+
+function getStemKey(text: string): string {
+  return getLookupKey(foldText(text).replace(INFLECTION_PATTERN, '$1'));
+}
+
+/** Matches the column's own name at either end of a cell: "no blood", "dolor leve", "有血". */
+function createColumnNamePattern(kind: HeaderKind): RegExp {
+  const names = splitSynonyms(HEADER_SYNONYMS[kind])
+    .map(foldText)
+    .sort((first, second) => second.length - first.length)
+    .join('|');
+  return new RegExp(`^(?:${names})(?![a-z])|(?: of | de | |(?=[^a-z]))(?:${names})$`);
+}
+
 function createLookup(
-  exactPairs: [string, string][],
-  approximatePairs: [string, string][],
+  kind: HeaderKind,
+  exactPairs: SynonymPairs,
+  approximatePairs: SynonymPairs,
 ): ValueParser<string> {
-  const exactValues = new Map(exactPairs);
-  const approximateValues = new Map(approximatePairs);
-  return (text) => {
+  const pairs = [...approximatePairs, ...exactPairs];
+  const exactValuesByKey = indexByLookupKey(exactPairs);
+  const valuesByKey = indexByLookupKey(pairs);
+  const valuesByStem = new Map(pairs.map(([synonym, value]) => [getStemKey(synonym), value]));
+  const columnNamePattern = createColumnNamePattern(kind);
+
+  function findPhrase(text: string): ValueMatch<string> | null {
     const key = String(parseDecimal(text) ?? getLookupKey(text));
-    const value = exactValues.get(key) ?? approximateValues.get(key);
-    return value === undefined ? null : { value, isExact: exactValues.has(key) };
+    const value = valuesByKey.get(key) ?? valuesByStem.get(getStemKey(text));
+    return value === undefined ? null : { value, isExact: exactValuesByKey.has(key) };
+  }
+
+  function findClause(clause: string): ValueMatch<string> | null {
+    return findPhrase(clause) ?? findPhrase(clause.trim().replace(columnNamePattern, ''));
+  }
+
+  /** Returns the value of the first clause that is not a number, unless another contradicts it. */
+  function findLeadingClause(foldedText: string): ValueMatch<string> | null {
+    const [match, ...otherMatches] = foldedText
+      .split(CLAUSE_SEPARATOR_PATTERN)
+      .filter((clause) => parseDecimal(clause) === null)
+      .map(findClause);
+    return match && otherMatches.every((other) => other === null || other.value === match.value)
+      ? { value: match.value, isExact: false }
+      : null;
+  }
+
+  return (text) => {
+    if (text.length > MAX_VALUE_LENGTH) {
+      return null;
+    }
+    const foldedText = foldText(text);
+    return findClause(foldedText) ?? findLeadingClause(foldedText);
   };
 }
 
@@ -43,23 +97,17 @@ export function createChoiceParser(
   field: ChoiceField,
   samples: readonly string[],
 ): ValueParser<string> {
-  const labels = Object.values(TRANSLATIONS).flatMap(({ entry }) =>
-    Object.entries(entry.choices[field]),
+  const labelPairs: SynonymPairs = Object.values(TRANSLATIONS)
+    .flatMap(({ entry }) => Object.entries(entry.choices[field]))
+    .map(([value, label]) => [label, value]);
+  const valuePairs: SynonymPairs = CHOICE_VALUES[field].map((value) => [value, value]);
+  const legacyPairs: SynonymPairs = LEGACY_MAP.filter(({ oldField }) => oldField === field).map(
+    ({ oldValue, newValue }) => [oldValue, newValue],
   );
-  const legacyMappings = LEGACY_MAP.filter(({ oldField }) => oldField === field);
   const findValue = createLookup(
-    [
-      ...listLookupPairs<string>(EXACT_SYNONYMS[field]),
-      ...labels.map(([value, label]): [string, string] => [getLookupKey(label), value]),
-      ...CHOICE_VALUES[field].map((value): [string, string] => [getLookupKey(value), value]),
-    ],
-    [
-      ...listLookupPairs<string>(APPROXIMATE_SYNONYMS[field]),
-      ...legacyMappings.map(({ oldValue, newValue }): [string, string] => [
-        getLookupKey(oldValue),
-        newValue,
-      ]),
-    ],
+    field,
+    [...listSynonymPairs<string>(EXACT_SYNONYMS[field]), ...labelPairs, ...valuePairs],
+    [...listSynonymPairs<string>(APPROXIMATE_SYNONYMS[field]), ...legacyPairs],
   );
   // Among zeros, 1 means "yes". On a longer scale its meaning is unknown.
   const isBinary = samples.includes('0') && samples.every((text) => text === '0' || text === '1');
@@ -67,21 +115,33 @@ export function createChoiceParser(
 }
 
 /** Returns a parser for yes-or-no cells. Any amount, such as "trace" or "2", is an inexact true. */
-export function createFlagParser(): ValueParser<boolean> {
+export function createFlagParser(kind: BooleanField | 'hadStool'): ValueParser<boolean> {
   const findValue = createLookup(
-    listLookupPairs({ yes: [...YES_WORDS, '1'], no: NO_WORDS }),
-    listLookupPairs({
+    kind,
+    listSynonymPairs({ yes: [...YES_WORDS, ...HEADER_SYNONYMS[kind], '1'], no: NO_WORDS }),
+    listSynonymPairs({
       yes: [...SOME_WORDS, ...MILD_WORDS, ...STRONG_WORDS, ...SEVERE_WORDS, ...TRACE_WORDS],
     }),
   );
+
+  /** Returns true for two affirmative phrases in a row, such as "a bit" and "on paper". */
+  function isAffirmativePair(text: string): boolean {
+    const words = text.length > MAX_VALUE_LENGTH ? [] : text.split(' ');
+    return words.some((_word, index) =>
+      [words.slice(0, index), words.slice(index)].every(
+        (phrase) => findValue(phrase.join(' '))?.value === 'yes',
+      ),
+    );
+  }
+
   return (text) => {
     const match = findValue(text);
-    if (match !== null) {
+    // A qualified "no", as in "no, only when wiping", is not understood.
+    if (match?.isExact || match?.value === 'yes') {
       return { value: match.value === 'yes', isExact: match.isExact };
     }
-    const amount = parseDecimal(text);
-    const [firstClause = ''] = text.split(REMARK_SEPARATOR_PATTERN, 1);
-    const isPresent = amount === null ? findValue(firstClause)?.value === 'yes' : amount > 0;
+    const isPresent =
+      (parseDecimal(text) ?? 0) > 0 || /^\++$/.test(text) || isAffirmativePair(text);
     return isPresent ? { value: true, isExact: false } : null;
   };
 }

@@ -1,9 +1,11 @@
 import type { Shape } from '../entries/entry';
 import { TRANSLATIONS } from '../i18n/translations';
+import { memoize } from '../utils/memoize';
 import {
   foldText,
   getLookupKey,
-  listLookupPairs,
+  indexByLookupKey,
+  listSynonymPairs,
   MAX_VALUE_LENGTH,
   type Synonyms,
 } from './cellText';
@@ -13,7 +15,8 @@ import type { ValueParser } from './parseChoice';
 const SHAPE_SYNONYMS: Record<`${Shape}`, Synonyms> = {
   1: [
     'separated hard lumps, separate hard lumps, hard lumps, pellets, trozos duros separados, bolitas',
-    'bolinhas, einzelne feste kügelchen, kügelchen, petites billes dures, 羊粪状, 颗粒状, 硬球状',
+    'separate hard lumps like nuts, separate hard lumps like nuts (hard to pass), rabbit droppings',
+    'bolinhas, einzelne feste kügelchen, kügelchen, petites billes dures, 羊粪状, 羊屎蛋, 颗粒状, 硬球状',
   ],
   2: [
     'lumpy and sausage like, lumpy sausage, sausage shaped but lumpy, salchicha grumosa',
@@ -21,28 +24,33 @@ const SHAPE_SYNONYMS: Record<`${Shape}`, Synonyms> = {
   ],
   3: [
     'sausage shaped with cracks, sausage with cracks, cracked sausage, salchicha con grietas',
+    'like a sausage but with cracks on its surface, like a sausage but with cracks on the surface',
     'salsicha com rachaduras, wurstartig mit rissiger oberfläche, saucisse craquelée, 香肠状有裂纹',
   ],
   4: [
     'like a smooth soft sausage or snake, like a smooth soft sousage or snake, smooth sausage',
+    'like a sausage or snake smooth and soft',
     'smooth and soft, salchicha lisa y blanda, salsicha lisa e macia, saucisse lisse et molle',
     'wurstartig mit glatter oberfläche, 光滑柔软的香肠状, 香蕉状, 香蕉便',
   ],
   5: [
+    'soft blobs with clear cut edges (passed easily)',
     'soft blobs with clear cut edges, soft blobs, trozos blandos, pedaços macios',
     'weiche klümpchen, morceaux mous, 软块状',
   ],
-  6: ['mushy consistency with ragged edges, fluffy pieces with ragged edges, mushy, breiig, 糊状'],
+  6: [
+    'fluffy pieces with ragged edges a mushy stool',
+    'mushy consistency with ragged edges, fluffy pieces with ragged edges, mushy, breiig, 糊状',
+  ],
   7: [
     'liquid with no solid pieces, entirely liquid, watery, líquido, líquida, acuosa, aquosa',
+    'watery no solid pieces, watery no solid pieces entirely liquid',
     'flüssig, wässrig, liquide, 水样, 水样便, 水状',
   ],
 };
 
-/** Further words of shape descriptions. Any other word after a shape's number is kept in the note. */
-const DESCRIPTION_WORDS =
-  'normal ideal loose firm nuts on its the surface in to pass stool como una suave liso blando ' +
-  'dura duro pastosa pastoso mole hart glatt weich wurst comme une dure 正常 理想 条 稀';
+/** Words that add nothing to a shape's description. Any other unknown word keeps the cell. */
+const FILLER_WORDS = 'a and or like normal ideal stool como una comme une 正常 理想 条';
 
 const CHINESE_DIGITS = '一二三四五六七';
 const NUMBER_PATTERN = new RegExp(
@@ -57,14 +65,17 @@ function listWords(text: string): string[] {
 
 /** Returns a parser for "4", "Type 4", "4 - smooth" or a description. "3-4" has no shape. */
 export function createShapeParser(): ValueParser<Shape> {
-  const labels = Object.values(TRANSLATIONS).flatMap(({ entry }) => Object.entries(entry.shapes));
-  const shapesByKey = new Map([
-    ...listLookupPairs<string>(SHAPE_SYNONYMS),
-    ...labels.map(([shape, label]): [string, string] => [getLookupKey(label), shape]),
-  ]);
-  const descriptionWords = new Set(
-    listWords([DESCRIPTION_WORDS, ...Object.values(SHAPE_SYNONYMS), ...labels].flat().join(' ')),
-  );
+  const pairs = [
+    ...listSynonymPairs<string>(SHAPE_SYNONYMS),
+    ...Object.values(TRANSLATIONS)
+      .flatMap(({ entry }) => Object.entries(entry.shapes))
+      .map(([shape, label]): [string, string] => [label, shape]),
+  ];
+  const shapesByKey = indexByLookupKey(pairs);
+  const getDescriptionWords = memoize((shape: Shape) => {
+    const descriptions = pairs.filter(([, other]) => Number(other) === shape).map(([text]) => text);
+    return new Set(listWords([FILLER_WORDS, ...descriptions].join(' ')));
+  });
 
   return (text) => {
     if (text.length > MAX_VALUE_LENGTH) {
@@ -76,9 +87,8 @@ export function createShapeParser(): ValueParser<Shape> {
       return shape === undefined ? null : { value: Number(shape) as Shape, isExact: true };
     }
     const [, digit, chineseDigit = '', description = ''] = match;
-    return {
-      value: Number(digit ?? CHINESE_DIGITS.indexOf(chineseDigit) + 1) as Shape,
-      isExact: listWords(description).every((word) => descriptionWords.has(word)),
-    };
+    const value = Number(digit ?? CHINESE_DIGITS.indexOf(chineseDigit) + 1) as Shape;
+    const isExact = listWords(description).every((word) => getDescriptionWords(value).has(word));
+    return { value, isExact };
   };
 }

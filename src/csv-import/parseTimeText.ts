@@ -1,7 +1,7 @@
-import { MAX_UTC_OFFSET_MINUTES } from '../entries/entryRecord';
+import { MAX_UTC_OFFSET_MINUTES } from '../entries/recordLimits';
 import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_HOUR, SECOND_MS } from '../utils/timeUnits';
 import { foldText, MAX_VALUE_LENGTH } from './cellText';
-import { DAY_PERIOD_NAMES } from './dateWords';
+import { DAY_PERIOD_NAMES, NOON_NAMES } from './dateWords';
 
 const NOON_HOUR = 12;
 
@@ -10,7 +10,7 @@ export interface TimeOfDay {
   wallClockMs: number;
   /** Null for a device-local time. */
   utcOffsetMinutes: number | null;
-  /** False if the text has a part that was not applied: "about", or a zone name such as "CST". */
+  /** False if the text has a part that was not applied: "about", a remark, or a zone such as "CST". */
   isExact: boolean;
 }
 
@@ -28,12 +28,15 @@ const DAY_PERIODS = Object.keys(DAY_PERIOD_NAMES) as DayPeriod[];
 const DAY_PERIOD_PATTERN = new RegExp(
   `^(?:${DAY_PERIODS.map((period) => `(${DAY_PERIOD_NAMES[period]})`).join('|')})$`,
 );
-const OFFSET_PATTERN = / ?(?:(?:utc|gmt)? ?([+-])(\d\d?)(?::?([0-5]\d))?|z|utc|gmt)(?: \(.*\))?$/;
+const BRACKETED_PERIOD_PATTERN = new RegExp(`\\((${Object.values(DAY_PERIOD_NAMES).join('|')})\\)`);
+const NOON_PATTERN = new RegExp(`(?:12(?::00)? ?|^)(?:${NOON_NAMES})$`);
+const OFFSET_PATTERN =
+  / ?\(?(?:(?:utc|gmt)? ?([+-])(\d\d?)(?::?([0-5]\d))?|z|utc|gmt)(?:\)| \(.*\))?$/;
 /** Without seconds, a "T" or a zone name, "8:05-8:15" is a time range and not an offset. */
 const TIME_RANGE_PATTERN = /^(\d\d?[:.h]\d\d) ?[-~] ?\d\d?[:.h]\d\d$/;
 const OFFSET_CONTEXT_PATTERN = /^t\d|:\d\d:\d\d|utc|gmt|\dz$|:\d\d ?(?:\+|-\d{4}$)/;
 const INEXACT_PATTERN =
-  /^(?:~|about|around|approx\.?|ca\.?|gegen|vers|sobre las|大约|约) ?|(?: ?ish|左右| [a-z]{1,3}[sde]t| mes?z| brt)$/;
+  /^(?:~|about|around|approx\.?|ca\.?|gegen|vers|sobre las|大约|约) ?|(?: ?ish|左右| [a-z]{1,3}[sde]t| mes?z| brt| ?\?| \(\D{5,}\))$/;
 const COMPACT_PATTERN = /^(\d\d?)([0-5]\d)([0-5]\d)?(?![\d:.])/;
 const CLOCK_PATTERN = new RegExp(
   '^(\\D*)(\\d\\d?)' +
@@ -87,7 +90,9 @@ export function parseTimeText(text: string): TimeOfDay | null {
   if (text.length > MAX_VALUE_LENGTH) {
     return null;
   }
-  const foldedText = foldText(text);
+  const foldedText = foldText(text)
+    .replace(NOON_PATTERN, '12:00')
+    .replace(BRACKETED_PERIOD_PATTERN, '$1');
   const offsetMatch = OFFSET_CONTEXT_PATTERN.test(foldedText) && OFFSET_PATTERN.exec(foldedText);
   const localText = offsetMatch ? foldedText.slice(0, offsetMatch.index) : foldedText;
   const exactText = localText.replace(TIME_RANGE_PATTERN, '$1').replace(INEXACT_PATTERN, '');

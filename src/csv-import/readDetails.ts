@@ -2,10 +2,11 @@ import {
   BOOLEAN_FIELDS,
   CHOICE_VALUES,
   EMPTY_DETAILS,
+  type BooleanField,
   type ChoiceField,
   type EntryDetails,
 } from '../entries/entry';
-import { MAX_LATITUDE, MAX_LONGITUDE } from '../entries/entryRecord';
+import { MAX_LATITUDE, MAX_LONGITUDE } from '../entries/recordLimits';
 import { getNoteLength, MAX_NOTE_LENGTH } from '../entries/note';
 import { MAX_TAG_COUNT } from '../entries/tags';
 import { validateTags } from '../entries/validateEntryDraft';
@@ -31,7 +32,7 @@ function createValueParser(field: ValueField, { samples }: CsvColumn): ValuePars
   }
   return field in CHOICE_VALUES
     ? createChoiceParser(field as ChoiceField, samples)
-    : createFlagParser();
+    : createFlagParser(field as BooleanField);
 }
 
 function readNote(row: RowReader, { note: column, utcOffsetMinutes }: ColumnMap): string {

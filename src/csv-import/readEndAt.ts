@@ -11,6 +11,8 @@ import {
 } from './readStart';
 import type { RowReader } from './RowReader';
 
+const NOON_MS = DAY_MS / 2;
+
 type ReadEndAt = (row: RowReader, start: DateTime, startAt: number) => number | null;
 
 function isValidDuration(durationMs: number): boolean {
@@ -36,7 +38,13 @@ export function createEndAtReader(columns: ColumnMap, context: DateContext): Rea
     }
     const utcOffsetMinutes = endTime.utcOffsetMinutes ?? start.time.utcOffsetMinutes;
     const time = { ...endTime, utcOffsetMinutes };
-    return [start.day, start.day + DAY_MS].map((day) => ({ day, time }));
+    // An end of "1:05" after a start of "12:50" is in the afternoon.
+    const afternoonTime = { ...time, wallClockMs: time.wallClockMs + NOON_MS };
+    return [
+      { day: start.day, time },
+      { day: start.day + DAY_MS, time },
+      { day: start.day, time: time.wallClockMs < NOON_MS ? afternoonTime : time },
+    ];
   }
 
   return (row, start, startAt) => {

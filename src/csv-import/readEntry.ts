@@ -1,17 +1,18 @@
 import type { Entry, EntryDetails } from '../entries/entry';
-import { MAX_UTC_OFFSET_MINUTES, UNKNOWN_UPDATED_AT } from '../entries/entryRecord';
+import { UNKNOWN_UPDATED_AT } from '../entries/entryRecord';
 import { appendLegacyValues, type LegacyValue } from '../entries/note';
+import { MAX_UTC_OFFSET_MINUTES } from '../entries/recordLimits';
 import { computeDurationSec } from '../entries/revisions';
 import { getDeviceUtcOffsetMinutes } from '../entries/timeOfDay';
 import { getDayStart } from '../entries/days';
 import { convertSourceId, createContentIdGenerator } from '../import-export/entryIds';
 import type { RowFailure } from '../import-export/parsedRows';
 import type { ColumnMap } from './assignColumns';
-import { memoizeParser, parseDecimal } from './cellText';
+import { foldText, parseDecimal } from './cellText';
 import type { CsvColumn } from './csvTable';
-import { createFlagParser } from './parseChoice';
 import { createDetailsReader } from './readDetails';
 import { createEndAtReader } from './readEndAt';
+import { createHadStoolReader } from './readHadStool';
 import {
   createStartReader,
   getTimestamp,
@@ -31,15 +32,19 @@ export interface EntryContext extends DateContext {
   now: number;
 }
 
-/** Returns the values that identify a row, whatever its letter case and column order. */
-function listContent(row: RowReader, details: EntryDetails, durationSec: number | null): unknown[] {
+/** Returns the values that identify a row, whatever its case, spacing, Unicode form and column order. */
+function listContent(
+  details: EntryDetails,
+  durationSec: number | null,
+  legacyValues: readonly LegacyValue[],
+): unknown[] {
   const { shape, color, amount, feeling, odor, bloating, placeGroup, urgency, pain } = details;
   const { blood, stickyToilet, mucus, lat, lng, tags, note } = details;
-  const legacyTexts = row.legacyValues.map(({ value }) => value.toLowerCase()).sort();
+  const legacyTexts = legacyValues.map(({ value }) => foldText(value)).sort();
   return [
     [durationSec, shape, color, amount, feeling, odor, bloating, placeGroup, urgency, pain].join(),
     [Number(blood), Number(stickyToilet), Number(mucus), lat, lng].join(),
-    [note, ...tags, ...legacyTexts].join().toLowerCase(),
+    foldText([note, ...tags, ...legacyTexts].join()),
   ];
 }
 
@@ -49,7 +54,7 @@ export function createEntryReader(context: EntryContext): (row: RowReader) => En
   const readStart = createStartReader(columns, context);
   const readEndAt = createEndAtReader(columns, context);
   const readDetails = createDetailsReader(columns);
-  const parseFlag = memoizeParser(createFlagParser());
+  const readHadStool = createHadStoolReader(columns);
   const generateId = createContentIdGenerator();
   const wallClocksBySourceId = new Map<string, number>();
 
@@ -87,11 +92,9 @@ export function createEntryReader(context: EntryContext): (row: RowReader) => En
     if ('reason' in start) {
       return start;
     }
-    const hadStool = parseFlag(row.getText(columns.hadStool));
-    if (hadStool?.value === false) {
+    if (!readHadStool(row)) {
       return { reason: 'noStool' };
     }
-    row.keepText(hadStool?.isExact ? undefined : columns.hadStool);
     let startAt = getTimestamp(start);
     if (start.time === null) {
       row.legacyValues.unshift(UNKNOWN_TIME);
@@ -105,8 +108,10 @@ export function createEntryReader(context: EntryContext): (row: RowReader) => En
     const updatedAt = readTimestamp(row, columns.updatedAt) ?? UNKNOWN_UPDATED_AT;
     const deletedAt = readTimestamp(row, columns.deletedAt);
     unknownColumns.forEach((column) => row.keepText(column));
+    // A column added later must not change the id. Without a time, it may be all that tells rows apart.
+    const identifyingValues = start.time === null ? row.legacyValues : [];
     return {
-      id: readId(row, start, () => listContent(row, details, durationSec)),
+      id: readId(row, start, () => listContent(details, durationSec, identifyingValues)),
       startAt,
       endAt,
       utcOffsetMinutes: readUtcOffset(row, start, startAt),

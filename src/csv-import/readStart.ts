@@ -106,10 +106,11 @@ export function createStartReader(
     if (dateTime === null) {
       return describeDateFailure(dateText);
     }
-    if (context.parseDate(dateText)?.timeText !== '' && !dateTime.time?.isExact) {
-      row.keepText(dateColumn);
-    }
     const timeText = row.getText(columns.time);
+    const hasUnreadText = context.parseDate(dateText)?.timeText !== '' && !dateTime.time?.isExact;
+    const hasSecondTime =
+      timeText !== '' && dateColumn?.kind !== 'createdAt' && Boolean(dateTime.time?.wallClockMs);
+    row.keepText(hasUnreadText || hasSecondTime ? dateColumn : undefined);
     if (timeText === '') {
       row.keepText(columns.dayPeriod);
       const isPaddedDate = columns.time !== undefined && dateTime.time?.wallClockMs === 0;

@@ -1,14 +1,11 @@
-import { z } from 'zod';
-import { MINUTES_PER_HOUR, SECOND_MS } from '../utils/timeUnits';
-import { CHOICE_VALUES, SHAPES, SYNC_STATES, type Entry } from './entry';
+import { SECOND_MS } from '../utils/timeUnits';
+import type { Entry } from './entry';
+import type { ValidRecord } from './recordSchema';
 import { computeDurationSec } from './revisions';
 import { getFirstErrorCode, validateEntryDraft, type DraftErrorCode } from './validateEntryDraft';
 
 /** The updatedAt of a record that has none. Such a record never replaces a stored entry. */
 export const UNKNOWN_UPDATED_AT = 0;
-export const MAX_UTC_OFFSET_MINUTES = 14 * MINUTES_PER_HOUR;
-export const MAX_LATITUDE = 90;
-export const MAX_LONGITUDE = 180;
 
 type TimestampField = 'startAt' | 'endAt' | 'createdAt' | 'updatedAt' | 'deletedAt';
 
@@ -27,36 +24,6 @@ export type EntryRecordResult =
   | { success: true; entry: Entry }
   /** `field` is set when `reason` is "invalidField". */
   | { success: false; reason: RecordErrorCode; field?: string };
-
-const timestampSchema = z.iso.datetime({ offset: true, local: true });
-
-const recordSchema = z.object({
-  id: z.string().min(1),
-  startAt: timestampSchema,
-  endAt: timestampSchema.nullish(),
-  durationSec: z.int().nonnegative().nullish(),
-  utcOffsetMinutes: z.number().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES).nullish(),
-  shape: z.literal(SHAPES).nullish(),
-  color: z.enum(CHOICE_VALUES.color).nullish(),
-  amount: z.enum(CHOICE_VALUES.amount).nullish(),
-  feeling: z.enum(CHOICE_VALUES.feeling).nullish(),
-  odor: z.enum(CHOICE_VALUES.odor).nullish(),
-  bloating: z.enum(CHOICE_VALUES.bloating).nullish(),
-  blood: z.boolean().nullish(),
-  stickyToilet: z.boolean().nullish(),
-  placeGroup: z.enum(CHOICE_VALUES.placeGroup).nullish(),
-  urgency: z.enum(CHOICE_VALUES.urgency).nullish(),
-  pain: z.enum(CHOICE_VALUES.pain).nullish(),
-  mucus: z.boolean().nullish(),
-  tags: z.array(z.string().min(1)).nullish(),
-  note: z.string().nullish(),
-  lat: z.number().min(-MAX_LATITUDE).max(MAX_LATITUDE).nullish(),
-  lng: z.number().min(-MAX_LONGITUDE).max(MAX_LONGITUDE).nullish(),
-  createdAt: timestampSchema.nullish(),
-  updatedAt: timestampSchema.nullish(),
-  deletedAt: timestampSchema.nullish(),
-  syncState: z.enum(SYNC_STATES).nullish(),
-});
 
 function formatTimestamp(timestamp: number): string {
   return new Date(timestamp).toISOString();
@@ -93,7 +60,7 @@ export function toEntryRecord(entry: Entry): EntryRecord {
   };
 }
 
-function convertToEntry(record: z.infer<typeof recordSchema>): Entry {
+function convertToEntry(record: ValidRecord): Entry {
   const startAt = Date.parse(record.startAt);
   const durationEndAt = record.durationSec ? startAt + record.durationSec * SECOND_MS : null;
   const endAt = record.endAt ? Date.parse(record.endAt) : durationEndAt;
@@ -131,6 +98,8 @@ function convertToEntry(record: z.infer<typeof recordSchema>): Entry {
  * the clock: a startAt in the future is accepted.
  */
 export function parseEntryRecord(value: unknown): EntryRecordResult {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps zod from loading at launch
+  const { recordSchema }: typeof import('./recordSchema') = require('./recordSchema');
   const result = recordSchema.safeParse(value);
   if (!result.success) {
     const field = result.error.issues[0]?.path[0];

@@ -40,6 +40,12 @@ function extractRows(content: unknown): unknown[] {
   return entries;
 }
 
+function listSortedFields(row: Record<string, unknown>): unknown[] {
+  return Object.keys(row)
+    .sort()
+    .map((key) => [key, row[key]]);
+}
+
 function parseRow(row: unknown, generateId: (content: unknown) => string): Entry | RowFailure {
   if (!isObject(row)) {
     return { reason: 'notAnEntry' };
@@ -50,7 +56,8 @@ function parseRow(row: unknown, generateId: (content: unknown) => string): Entry
   if (!result.success) {
     return { reason: result.reason, detail: result.field };
   }
-  return id === null ? { ...result.entry, id: generateId(result.entry) } : result.entry;
+  // The row, unlike the entry, is the same in every time zone and every version of the app.
+  return id === null ? { ...result.entry, id: generateId(listSortedFields(row)) } : result.entry;
 }
 
 /** The incremental form of parseJsonExport. */
