@@ -1,10 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { getLocales } from 'expo-localization';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import Sheet from 'lucide-react-native/icons/sheet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Entry } from '../entries/entry';
 import { openNewEntryEditor } from '../entry-list/editorRoutes';
 import { useServices } from '../services/useServices';
 import { useEntries } from '../storage/useEntries';
@@ -22,9 +24,13 @@ import { yieldToEventLoop } from '../utils/incrementalTask';
 import { buildCsvExport } from './csvExport';
 import { buildJsonExport } from './jsonExport';
 
+function buildRegionalCsvExport(entries: readonly Entry[]): string {
+  return buildCsvExport(entries, getLocales()[0].decimalSeparator === ',');
+}
+
 const FORMATS = [
   { type: 'json', icon: FileText, buildText: buildJsonExport },
-  { type: 'csv', icon: Sheet, buildText: buildCsvExport },
+  { type: 'csv', icon: Sheet, buildText: buildRegionalCsvExport },
 ] as const;
 
 type ExportFormat = (typeof FORMATS)[number];

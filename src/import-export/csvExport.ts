@@ -43,8 +43,8 @@ function formatLocalTimestamp(timestamp: number, offsetMinutes: number): string 
   return wallClock + (offsetMinutes < 0 ? '-' : '+') + offset;
 }
 
-function buildRow(entry: Entry, record: ExportRecord): unknown[] {
-  const { startAt, endAt, utcOffsetMinutes, tags, note } = entry;
+function buildRow(entry: Entry, record: ExportRecord, decimalSeparator: string): unknown[] {
+  const { startAt, endAt, utcOffsetMinutes, tags, note, lat, lng } = entry;
   const offsetMinutes = Math.round(utcOffsetMinutes ?? getDeviceUtcOffsetMinutes(startAt));
   const cells = {
     ...record,
@@ -52,14 +52,20 @@ function buildRow(entry: Entry, record: ExportRecord): unknown[] {
     endAt: endAt === null ? null : formatLocalTimestamp(endAt, offsetMinutes),
     tags: escapeCellText(formatTagList(tags)),
     note: escapeCellText(note),
+    lat: lat?.toString().replace('.', decimalSeparator),
+    lng: lng?.toString().replace('.', decimalSeparator),
   };
   return COLUMNS.map((column) => cells[column]);
 }
 
-/** Returns the text of a CSV export. Its BOM makes Excel read it as UTF-8. */
-export function buildCsvExport(sortedEntries: readonly Entry[]): string {
+/**
+ * Returns the text of a CSV export. Its BOM makes Excel read it as UTF-8. In a region that
+ * `usesDecimalComma`, spreadsheets expect semicolons between the cells.
+ */
+export function buildCsvExport(sortedEntries: readonly Entry[], usesDecimalComma = false): string {
+  const [delimiter, decimalSeparator] = usesDecimalComma ? [';', ','] : [',', '.'];
   const rows = buildExportRecords(sortedEntries).map((record, index) =>
-    buildRow(sortedEntries[index] as Entry, record),
+    buildRow(sortedEntries[index] as Entry, record, decimalSeparator),
   );
-  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse([COLUMNS, ...rows])}\r\n`;
+  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse([COLUMNS, ...rows], { delimiter })}\r\n`;
 }
