@@ -9,11 +9,15 @@ function convertRow(row: Entry): Entry {
   return convertLegacyValues({ ...EMPTY_DETAILS, ...row, utcOffsetMinutes });
 }
 
-/** Returns the converted value of `key`, or null if it cannot be read or would become too large. */
-async function convertPartition(keyValueStore: KeyValueStore, key: string): Promise<string | null> {
+/** Returns null if the value of `key` cannot be read or would become too large. */
+async function convertPartition(
+  keyValueStore: KeyValueStore,
+  key: string,
+): Promise<{ value: string; hasChanged: boolean } | null> {
   try {
-    const rows = parsePartition(key, await keyValueStore.getItem(key));
-    return serializePartition(key, rows.map(convertRow));
+    const storedValue = await keyValueStore.getItem(key);
+    const value = serializePartition(key, parsePartition(key, storedValue).map(convertRow));
+    return { value, hasChanged: value !== storedValue };
   } catch (error) {
     logError(`Converting partition "${key}" failed`, error);
     return null;
@@ -27,11 +31,11 @@ async function convertPartition(keyValueStore: KeyValueStore, key: string): Prom
 export async function migrateLegacyValues(keyValueStore: KeyValueStore): Promise<boolean> {
   let isComplete = true;
   for (const key of (await keyValueStore.getAllKeys()).filter(isPartitionKey)) {
-    const value = await convertPartition(keyValueStore, key);
-    if (value === null) {
+    const conversion = await convertPartition(keyValueStore, key);
+    if (conversion === null) {
       isComplete = false;
-    } else {
-      await keyValueStore.setItem(key, value);
+    } else if (conversion.hasChanged) {
+      await keyValueStore.setItem(key, conversion.value);
     }
   }
   return isComplete;
