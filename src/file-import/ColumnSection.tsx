@@ -6,15 +6,16 @@ import Clock from 'lucide-react-native/icons/clock';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SELECTABLE_KINDS } from '../csv-import/assignColumns';
 import { Icon } from '../ui/Icon';
 import { ListSection } from '../ui/ListSection';
 import { getRowLabel, RowContent, type RowContentProps } from '../ui/RowContent';
-import { SPACING } from '../ui/tokens';
+import { createThemedStyles } from '../ui/theme';
+import { RADII, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
-import { ColumnChips, type CsvOptionsProps } from './ColumnChips';
-import { DateOrderChips } from './DateOrderChips';
+import { ColumnOptions, type CsvOptionsProps } from './ColumnOptions';
+import { DateOrderOptions } from './DateOrderOptions';
 import { getExcerpt } from './importMessages';
 
 const ICONS = { date: CalendarDays, time: Clock, shape: Shapes };
@@ -23,6 +24,7 @@ function ExpandableRow({
   children,
   ...content
 }: RowContentProps & { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
@@ -39,7 +41,11 @@ function ExpandableRow({
           }
         />
       </Touchable>
-      {isExpanded && <View style={styles.choices}>{children}</View>}
+      {isExpanded && (
+        <View role="radiogroup" aria-label={content.title} style={styles.options}>
+          {children}
+        </View>
+      )}
     </>
   );
 }
@@ -62,7 +68,7 @@ export function ColumnSection(props: CsvOptionsProps): ReactNode {
               : t('importExport.columns.source', { column: getExcerpt(columnMap[kind].name) })
           }
         >
-          <ColumnChips kind={kind} {...props} />
+          <ColumnOptions kind={kind} {...props} />
         </ExpandableRow>
       ))}
       {ambiguousDate !== null && dateOrder !== undefined && (
@@ -71,13 +77,18 @@ export function ColumnSection(props: CsvOptionsProps): ReactNode {
           title={t('importExport.columns.dateOrder')}
           status={t(`importExport.columns.${dateOrder}`)}
         >
-          <DateOrderChips {...props} />
+          <DateOrderOptions {...props} />
         </ExpandableRow>
       )}
     </ListSection>
   );
 }
 
-const styles = StyleSheet.create({
-  choices: { paddingBottom: SPACING.md },
-});
+const useStyles = createThemedStyles((colors) => ({
+  options: {
+    marginBottom: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.block,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,3 +1,4 @@
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useMemo, type ReactNode } from 'react';
@@ -7,7 +8,9 @@ import { selectChangedEntries } from '../import-export/mergeEntries';
 import { useStores } from '../storage/useStores';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { ListSection } from '../ui/ListSection';
 import { Notice } from '../ui/Notice';
+import { SwitchRow } from '../ui/SwitchRow';
 import { ColumnSection } from './ColumnSection';
 import { FirstEntries } from './FirstEntries';
 import { ImportLayout } from './ImportLayout';
@@ -74,6 +77,17 @@ export function ImportPreview({
         unchangedCount={entries.length - count}
         skippedCount={skippedRows.length}
       />
+      {analysis?.canRepeatDates && (
+        <ListSection>
+          <SwitchRow
+            icon={CalendarArrowDown}
+            title={t('importExport.repeatDates.title')}
+            status={t('importExport.repeatDates.status')}
+            isOn={options.shouldRepeatDates ?? false}
+            onChange={(shouldRepeatDates) => onChangeOptions({ ...options, shouldRepeatDates })}
+          />
+        </ListSection>
+      )}
       {count > 0 && <FirstEntries entries={changedEntries} />}
       {analysis && <UnknownValueList analysis={analysis} />}
       <SkippedRowList skippedRows={skippedRows} />

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CsvQuestion } from '../csv-import/csvImport';
-import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { ColumnChips, type CsvOptionsProps } from './ColumnChips';
-import { DateOrderChips } from './DateOrderChips';
+import { ListSection } from '../ui/ListSection';
+import { ColumnOptions, type CsvOptionsProps } from './ColumnOptions';
+import { DateOrderOptions } from './DateOrderOptions';
 
 /** Asks for the answer without which a CSV file cannot be read. */
 export function QuestionCard({
@@ -20,13 +20,13 @@ export function QuestionCard({
         title={t(`importExport.questions.${question}.title`)}
         message={t(`importExport.questions.${question}.message`, { text, rowNumber })}
       />
-      <Card>
+      <ListSection>
         {question === 'dateOrder' ? (
-          <DateOrderChips {...props} />
+          <DateOrderOptions {...props} />
         ) : (
-          <ColumnChips kind={question === 'dateColumn' ? 'date' : 'shape'} {...props} />
+          <ColumnOptions kind={question === 'dateColumn' ? 'date' : 'shape'} {...props} />
         )}
-      </Card>
+      </ListSection>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CsvAnalysis } from '../csv-import/csvImport';
-import { getExcerpt } from './importMessages';
+import { formatSamples, getExcerpt } from './importMessages';
 import { PagedSection } from './PagedSection';
 
 /** Lists the columns and cells of a CSV file that were not understood. */
@@ -18,7 +18,12 @@ export function UnknownValueList({ analysis }: { analysis: CsvAnalysis }): React
               title: getExcerpt(item.value),
               description: t('importExport.unknown.value', { column: getExcerpt(item.name) }),
             }
-          : { title: getExcerpt(item.name), description: t('importExport.unknown.column') }
+          : {
+              title: getExcerpt(item.name),
+              description: t('importExport.unknown.column', {
+                samples: getExcerpt(formatSamples(item.samples)),
+              }),
+            }
       }
     />
   );

@@ -1,3 +1,4 @@
+import './textDecoderPolyfill';
 import { ensureString } from 'ensure-string';
 import { readCsvFile, type CsvAnalysis, type CsvOptions } from '../csv-import/csvImport';
 import { ImportError, MAX_FILE_BYTES } from '../import-export/ImportError';
@@ -7,7 +8,8 @@ import type { PickedFile } from '../services/FilePicker';
 import type { IncrementalTask } from '../utils/incrementalTask';
 
 const JSON_START_PATTERN = /^\s*(?:\{|\[\s*(?:[{[\]"]|\d+\s*[,\]]|null|$))/;
-const SIGNATURE_LENGTH = 32;
+/** A PDF, or the NUL in the signature of a workbook, archive or image. */
+const BINARY_START_PATTERN = /^(?:%PDF-|[^\0]{0,31}\0)/;
 
 export interface ParsedFile extends ParsedRows {
   /** Undefined for a JSON file. */
@@ -28,7 +30,7 @@ export function* parseImportText(
   options: CsvOptions,
   now: number,
 ): IncrementalTask<ParsedFile> {
-  if (text.slice(0, SIGNATURE_LENGTH).includes('\0')) {
+  if (BINARY_START_PATTERN.test(text)) {
     throw new ImportError('notText');
   }
   return yield* JSON_START_PATTERN.test(text)

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CsvOptions } from '../csv-import/csvImport';
-import type { ImportCounts } from '../import-export/importEntries';
+import { assertImportFits, type ImportCounts } from '../import-export/importEntries';
 import type { SkippedRow } from '../import-export/parsedRows';
 import { PullFailedError, useImportEntries } from '../import-export/useImportEntries';
 import { useServices } from '../services/useServices';
+import { useStores } from '../storage/useStores';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { runInTimeSlices } from '../utils/incrementalTask';
 import { logError } from '../utils/logError';
@@ -48,6 +49,7 @@ export interface ImportFlow {
 export function useImportFlow(): ImportFlow {
   const { t } = useTranslation();
   const { filePicker } = useServices();
+  const { entryStore } = useStores();
   const importEntries = useImportEntries();
   const [step, setStep] = useState<ImportStep>({ name: 'start' });
   const abortController = useRef<AbortController>(null);
@@ -63,6 +65,7 @@ export function useImportFlow(): ImportFlow {
         signal,
         onProgress: (progress) => setStep({ name: 'reading', progress }),
       });
+      await runInTimeSlices(assertImportFits(entryStore, parsedFile.entries), { signal });
       setStep({ name: 'preview', fileName, text, options, parsedFile });
     } catch (error) {
       const message = getRefusalMessage(error, t);

@@ -1,7 +1,7 @@
 import type { Entry } from '../entries/entry';
 import type { EntryStore } from '../storage/entryStore';
 import { getUtcMonth } from '../storage/partitions';
-import { yieldToEventLoop } from '../utils/incrementalTask';
+import { runInTimeSlices, yieldToEventLoop, type IncrementalTask } from '../utils/incrementalTask';
 import { mergeEntries, selectChangedEntries } from './mergeEntries';
 
 const MIN_BATCH_SIZE = 2000;
@@ -32,6 +32,20 @@ function splitIntoBatches(entries: readonly Entry[]): Entry[][] {
   return batches;
 }
 
+/** Throws PartitionTooLargeError if importing `entries` would make a partition unreadable. */
+export function* assertImportFits(
+  entryStore: EntryStore,
+  entries: readonly Entry[],
+): IncrementalTask<void> {
+  // Rows are longest with sync on, so this check also covers the rows written with sync off.
+  const context = { now: Date.now(), isSyncOn: true };
+  const batches = splitIntoBatches(entries);
+  for (const [index, batch] of batches.entries()) {
+    entryStore.assertEntriesFit(mergeEntries(batch, entryStore.findEntryOrTombstone, context));
+    yield (index + 1) / batches.length;
+  }
+}
+
 /**
  * Merges `entries` into the log and deletes nothing. Throws PartitionTooLargeError before the first
  * write. After any other rejection, repeating the call imports the remaining entries.
@@ -42,31 +56,20 @@ export async function importEntries(
   onProgress?: (progress: number) => void,
 ): Promise<ImportCounts> {
   const { findEntryOrTombstone } = entryStore;
-  const batches = splitIntoBatches(selectChangedEntries(entries, findEntryOrTombstone));
-  let completedStepCount = 0;
+  const changedEntries = selectChangedEntries(entries, findEntryOrTombstone);
+  await runInTimeSlices(assertImportFits(entryStore, changedEntries));
+  const batches = splitIntoBatches(changedEntries);
   let importedCount = 0;
-
-  async function completeStep(): Promise<void> {
-    completedStepCount += 1;
-    if (batches.length > 1) {
-      onProgress?.(completedStepCount / (2 * batches.length));
+  for (const [index, batch] of batches.entries()) {
+    if (index > 0) {
+      onProgress?.(index / batches.length);
       await yieldToEventLoop();
     }
-  }
-
-  for (const batch of batches) {
-    // Rows are longest with sync on, so this check also covers the rows written with sync off.
-    const context = { now: Date.now(), isSyncOn: true };
-    entryStore.assertEntriesFit(mergeEntries(batch, findEntryOrTombstone, context));
-    await completeStep();
-  }
-  for (const batch of batches) {
     await entryStore.applyChanges('import', (context) => {
       const savedEntries = mergeEntries(batch, findEntryOrTombstone, context);
       importedCount += savedEntries.length;
       return { savedEntries, purgedIds: [] };
     });
-    await completeStep();
   }
   return { importedCount, unchangedCount: entries.length - importedCount };
 }

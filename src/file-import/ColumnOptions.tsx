@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SelectableKind } from '../csv-import/assignColumns';
 import type { CsvAnalysis, CsvOptions } from '../csv-import/csvImport';
-import { Chip, ChipGroup } from '../ui/Chip';
-import { getExcerpt } from './importMessages';
+import { formatSamples, getExcerpt } from './importMessages';
+import { OptionList, type Option } from './OptionList';
 
 export interface CsvOptionsProps {
   analysis: CsvAnalysis;
@@ -12,14 +12,13 @@ export interface CsvOptionsProps {
 }
 
 /** Lets the user select the column of `kind`. */
-export function ColumnChips({
+export function ColumnOptions({
   kind,
-  analysis,
+  analysis: { columns, columnMap, openQuestion },
   options,
   onChangeOptions,
 }: CsvOptionsProps & { kind: SelectableKind }): ReactNode {
   const { t } = useTranslation();
-  const selectedColumn = analysis.columnMap[kind];
 
   function selectColumn(columnIndex: number | null): void {
     const otherSelections = Object.entries(options.selection ?? {}).filter(
@@ -29,28 +28,24 @@ export function ColumnChips({
     onChangeOptions({ ...options, selection });
   }
 
+  const columnOptions = columns
+    .filter((column) => column.samples.length > 0 && (kind === 'date' || column !== columnMap.date))
+    .map(({ index, name, samples }): Option => ({
+      title: getExcerpt(name),
+      description: formatSamples(samples),
+      isSelected: index === columnMap[kind]?.index,
+      onSelect: () => selectColumn(index),
+    }));
+  const noColumnOption: Option = {
+    title: t('importExport.columns.none'),
+    isSelected: columnMap[kind] === undefined,
+    onSelect: () => selectColumn(null),
+  };
+
   return (
-    <ChipGroup>
-      {analysis.columns.map(
-        ({ index, name, samples: [sample] }) =>
-          sample !== undefined && (
-            <Chip
-              key={index}
-              role="radio"
-              label={t('entry.detail', { field: getExcerpt(name), value: getExcerpt(sample) })}
-              isSelected={index === selectedColumn?.index}
-              onPress={() => selectColumn(index)}
-            />
-          ),
-      )}
-      {kind !== 'date' && (
-        <Chip
-          role="radio"
-          label={t('importExport.columns.none')}
-          isSelected={selectedColumn === undefined && analysis.openQuestion === null}
-          onPress={() => selectColumn(null)}
-        />
-      )}
-    </ChipGroup>
+    <OptionList
+      options={kind === 'date' ? columnOptions : [...columnOptions, noColumnOption]}
+      isOpenQuestion={openQuestion !== null}
+    />
   );
 }
