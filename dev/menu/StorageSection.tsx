@@ -9,6 +9,7 @@ import { buildSampleLog, SAMPLE_NAMES, type SampleName } from '../samples/sample
 
 const SAMPLE_LABELS: Record<SampleName, string> = {
   empty: 'Empty log',
+  firstDays: 'First days',
   typicalYear: 'Typical year',
   heavy: '10,000 entries',
   crowdedDay: 'Crowded day',

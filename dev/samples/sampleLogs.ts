@@ -18,6 +18,7 @@ interface LogOptions {
 
 export const SAMPLES = {
   empty: { entryCount: 0, dailyCounts: [0], seed: 1 },
+  firstDays: { entryCount: 4, dailyCounts: [0, 1, 1, 2], seed: 5 },
   typicalYear: { entryCount: 540, dailyCounts: [0, 1, 1, 1, 1, 2, 2, 2, 3], seed: 4 },
   heavy: { entryCount: 10_000, dailyCounts: [2, 3, 4, 5, 6, 7, 8], seed: 2 },
   crowdedDay: { entryCount: 60, dailyCounts: [36], seed: 3 },

@@ -26,6 +26,7 @@ async function selectChartItem(page, chartIndex) {
 
 for (const tab of ['overview', 'habits', 'status']) {
   defineInsightsScreenshot(tab, { tab });
+  defineInsightsScreenshot(`${tab}-sparse`, { tab, sample: 'firstDays' });
   defineInsightsScreenshot(`${tab}-heavy`, { tab, range: 'year', sample: 'heavy' });
 }
 defineInsightsScreenshot('empty', { tab: 'overview', sample: 'empty' });
@@ -38,7 +39,10 @@ defineInsightsScreenshot('selection', {
   tab: 'habits',
   prepare: (page) => selectChartItem(page, 0),
 });
-defineInsightsScreenshot('flags', { tab: 'status', prepare: (page) => scrollContent(page, 1400) });
+defineInsightsScreenshot('symptoms', {
+  tab: 'status',
+  prepare: (page) => scrollContent(page, 1400),
+});
 defineInsightsScreenshot('entries', {
   tab: 'status',
   prepare: (page, t) =>

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { formatShare, type TextContext } from '../statistics/figureLabels';
 import { useTextContext } from '../statistics/useTextContext';
 import { computeBarLayout } from './barLayout';
@@ -55,14 +55,10 @@ export function BarChart({
     bars.map((bar) => bar.value),
     { width, hasTicks: average !== null || bars.length > MAX_LABELED_BAR_COUNT },
   );
-  const values = useMemo(
-    () =>
-      bars
-        .filter((bar) => bar.value > 0)
-        .map((bar) => describeBar(bar, context))
-        .join('; '),
-    [bars, context],
-  );
+  const values = bars
+    .filter((bar) => bar.value > 0)
+    .map((bar) => describeBar(bar, context))
+    .join('; ');
 
   return (
     <>

@@ -1,4 +1,6 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,16 +45,35 @@ function EntryPreviewRow({ entry }: { entry: Entry }): ReactNode {
   );
 }
 
+interface PreviewLinkProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}
+
+/** A link that is aligned with the rows of an EntryPreviewList. */
+export function PreviewLink({ icon, label, onPress }: PreviewLinkProps): ReactNode {
+  return (
+    <Touchable role="link" aria-label={label} onPress={onPress} style={[styles.row, styles.link]}>
+      <View style={styles.linkIcon}>
+        <Icon icon={icon} color="accentText" size={18} />
+      </View>
+      <Text variant="control" color="accentText" style={styles.texts}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 interface EntryPreviewListProps {
   /** The result of `query`, sorted by startAt. */
   entries: readonly Entry[];
   query: EntryQuery;
 }
 
-/** The latest MAX_ROW_COUNT entries, and a button to the full list when there are more. */
+/** The latest MAX_ROW_COUNT entries, and a link to the full list when there are more. */
 export function EntryPreviewList({ entries, query }: EntryPreviewListProps): ReactNode {
   const { t } = useTranslation();
-  const showAllLabel = t('insights.showAll', { count: entries.length });
   return (
     <View>
       {entries
@@ -62,16 +83,11 @@ export function EntryPreviewList({ entries, query }: EntryPreviewListProps): Rea
           <EntryPreviewRow key={entry.id} entry={entry} />
         ))}
       {entries.length > MAX_ROW_COUNT && (
-        <Touchable
-          role="button"
-          aria-label={showAllLabel}
+        <PreviewLink
+          icon={List}
+          label={t('insights.showAll', { count: entries.length })}
           onPress={() => openQueryEntries(query, entries)}
-          style={styles.showAll}
-        >
-          <Text variant="control" color="accentText">
-            {showAllLabel}
-          </Text>
-        </Touchable>
+        />
       )}
     </View>
   );
@@ -80,9 +96,6 @@ export function EntryPreviewList({ entries, query }: EntryPreviewListProps): Rea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: STICKER_GAP, paddingVertical: 6 },
   texts: { flex: 1 },
-  showAll: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingLeft: STICKER_SIZE + STICKER_GAP,
-  },
+  link: { minHeight: MIN_TOUCH_SIZE },
+  linkIcon: { width: STICKER_SIZE, alignItems: 'center' },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findLargestGroups, type Breakdown } from '../statistics/breakdown';
+import { formatShare } from '../statistics/figureLabels';
 import { Text } from '../ui/Text';
 
 /** Large type needs less enlargement than body text. */
@@ -33,10 +34,7 @@ export function ModeFigure<Key>({ breakdown, formatKey }: ModeFigureProps<Key>):
   if (largestGroup === undefined) {
     return null;
   }
-  const share = t('insights.entryShare', {
-    part: largestGroup.entries.length,
-    count: breakdown.recordedCount,
-  });
+  const share = formatShare(largestGroup.entries.length, breakdown.recordedCount, t);
   return (
     <Figure
       value={formatKey(largestGroup.key)}

@@ -8,24 +8,20 @@ interface FigureTileProps {
   label: string;
   value: string;
   caption?: string;
-  /** Draws a smaller tile, of which three fit in a row, keyed to chart bars of this colour. */
-  legendColor?: string;
 }
 
-export function FigureTile({ label, value, caption, legendColor }: FigureTileProps): ReactNode {
+export function FigureTile({ label, value, caption }: FigureTileProps): ReactNode {
   const styles = useStyles();
-  const isLegend = legendColor !== undefined;
   return (
     <View
       accessible
       aria-label={[label, value, caption].filter(Boolean).join(', ')}
-      style={[styles.tile, isLegend && styles.legendTile]}
+      style={styles.tile}
     >
-      {isLegend && <View style={[styles.swatch, { backgroundColor: legendColor }]} />}
       <Text variant="small" color="secondaryText">
         {label}
       </Text>
-      <Text variant={isLegend ? 'control' : 'screenTitle'}>{value}</Text>
+      <Text variant="screenTitle">{value}</Text>
       {caption !== undefined && (
         <Text variant="caption" color="secondaryText">
           {caption}
@@ -50,6 +46,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.block,
     backgroundColor: colors.sheet,
   },
-  legendTile: { paddingHorizontal: SPACING.sm, paddingVertical: 10, alignItems: 'center' },
-  swatch: { width: 22, height: 5, marginBottom: SPACING.xs, borderRadius: RADII.pill },
 }));

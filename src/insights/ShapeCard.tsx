@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SHAPES } from '../entries/entry';
 import { getShapeLabel } from '../entry-list/entryLabels';
 import {
@@ -12,10 +12,11 @@ import {
 import { formatShare } from '../statistics/figureLabels';
 import { Sticker } from '../stickers/Sticker';
 import { Card } from '../ui/Card';
-import { CHART_COLORS } from '../ui/tokens';
+import { Text } from '../ui/Text';
+import { createThemedStyles } from '../ui/theme';
+import { CHART_COLORS, RADII, SPACING } from '../ui/tokens';
 import { BarChart, type Bar } from './BarChart';
 import { ModeFigure, UnrecordedCount } from './Figure';
-import { FigureTile, FigureTileRow } from './FigureTile';
 import type { Period } from './period';
 
 const STICKER_SIZE = 34;
@@ -26,8 +27,30 @@ const CLASS_COLORS: Record<ShapeClass, string> = {
   loose: CHART_COLORS.terracotta,
 };
 
+function ShapeClassRow({
+  shapeClass,
+  share,
+}: {
+  shapeClass: ShapeClass;
+  share: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`insights.shapeClasses.${shapeClass}`);
+  return (
+    <View accessible aria-label={`${label}, ${share}`} style={styles.legendRow}>
+      <View style={[styles.swatch, { backgroundColor: CLASS_COLORS[shapeClass] }]} />
+      <Text variant="caption" color="secondaryText" style={styles.legendLabel}>
+        {label}
+      </Text>
+      <Text variant="control">{share}</Text>
+    </View>
+  );
+}
+
 export function ShapeCard({ period: { range, entries } }: { period: Period }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const breakdown = computeShapeBreakdown(entries);
   const { groups, recordedCount } = breakdown;
   const bars = groups.map((group, groupIndex): Bar => ({
@@ -49,16 +72,15 @@ export function ShapeCard({ period: { range, entries } }: { period: Period }): R
               ))}
             </View>
           </BarChart>
-          <FigureTileRow>
+          <View style={styles.legend}>
             {computeShapeClassBreakdown(entries).groups.map((group) => (
-              <FigureTile
+              <ShapeClassRow
                 key={group.key}
-                label={t(`insights.shapeClasses.${group.key}`)}
-                value={formatShare(group.entries.length, recordedCount, t)}
-                legendColor={CLASS_COLORS[group.key]}
+                shapeClass={group.key}
+                share={formatShare(group.entries.length, recordedCount, t)}
               />
             ))}
-          </FigureTileRow>
+          </View>
         </>
       )}
       <UnrecordedCount count={entries.length - recordedCount} />
@@ -66,6 +88,20 @@ export function ShapeCard({ period: { range, entries } }: { period: Period }): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   stickers: { flexDirection: 'row', justifyContent: 'space-around' },
-});
+  legend: {
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.block,
+    backgroundColor: colors.sheet,
+  },
+  legendRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  legendLabel: { flexGrow: 1 },
+  swatch: { width: 12, height: 12, borderRadius: 4 },
+}));

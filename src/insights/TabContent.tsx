@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openNewEntryEditor } from '../entry-list/editorRoutes';
 import { isFlagged } from '../entries/flagReasons';
@@ -35,6 +37,18 @@ function AddEntryPrompt(texts: { title: string; message: string }): ReactNode {
   );
 }
 
+function FactsButton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="secondary"
+      icon={BookOpen}
+      label={t('insights.openFacts')}
+      onPress={() => router.navigate('/facts')}
+    />
+  );
+}
+
 function TabCards({ tabName, period }: TabContentProps): ReactNode {
   switch (tabName) {
     case 'overview':
@@ -66,20 +80,27 @@ function TabCards({ tabName, period }: TabContentProps): ReactNode {
       return (
         <CardColumns>
           <CardColumn>
+            <FlagsCard period={period} />
             <ShapeCard period={period} />
-            <ColorCard period={period} />
-            <SymptomsCard period={period} />
           </CardColumn>
           <CardColumn>
-            <FlagsCard period={period} />
+            <ColorCard period={period} />
+            <SymptomsCard period={period} />
+            <FactsButton />
           </CardColumn>
         </CardColumns>
       );
   }
 }
 
-/** A tab's cards or its empty state. Flagged entries are listed even below MIN_ENTRY_COUNT. */
-export function TabContent({ tabName, period }: TabContentProps): ReactNode {
+/**
+ * A tab's cards or its empty state. Flagged entries are listed even below MIN_ENTRY_COUNT.
+ * It is memoized because the screen renders again whenever it gains or loses focus.
+ */
+export const TabContent = memo(function TabContent({
+  tabName,
+  period,
+}: TabContentProps): ReactNode {
   const { t } = useTranslation();
   const missingCount = MIN_ENTRY_COUNT - period.sortedLog.length;
   if (missingCount > 0) {
@@ -106,4 +127,4 @@ export function TabContent({ tabName, period }: TabContentProps): ReactNode {
     );
   }
   return <TabCards tabName={tabName} period={period} />;
-}
+});

@@ -12,7 +12,7 @@ import { ModeFigure } from './Figure';
 import { FigureRow } from './FigureRow';
 import type { Period } from './period';
 
-const LABELED_HOURS = [0, 6, 12, 18];
+const LABELED_HOURS = [3, 9, 15, 21];
 const NIGHT_RANGES = [
   { start: 0, end: NIGHT_END_HOUR },
   { start: NIGHT_START_HOUR, end: HOURS_PER_DAY },

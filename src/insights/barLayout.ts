@@ -6,6 +6,8 @@ const EMPTY_BAR_HEIGHT = 3;
 const MIN_BAR_HEIGHT = 5;
 const MAX_BAR_WIDTH = 34;
 const BAR_WIDTH_RATIO = 0.7;
+/** The scale reaches at least this value, so that a single entry does not fill the chart. */
+const MIN_SCALE_MAX = 3;
 const MAX_TICK_COUNT = 4;
 const TICK_GUTTER_PADDING = 6;
 const TICK_DIGIT_WIDTH = 7;
@@ -25,11 +27,11 @@ export interface BarLayout {
 }
 
 /** Returns up to MAX_TICK_COUNT round integers, the last of which is at least `maxValue`. */
-export function computeTicks(maxValue: number): number[] {
+function computeTicks(maxValue: number): number[] {
   const minStep = Math.max(1, maxValue / MAX_TICK_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step = Math.ceil(minStep / magnitude) * magnitude;
-  const tickCount = Math.max(1, Math.ceil(maxValue / step));
+  const tickCount = Math.ceil(maxValue / step);
   return Array.from({ length: tickCount }, (_, index) => (index + 1) * step);
 }
 
@@ -37,7 +39,7 @@ export function computeBarLayout(
   values: readonly number[],
   { width, hasTicks }: { width: number; hasTicks: boolean },
 ): BarLayout {
-  const maxValue = Math.max(1, ...values);
+  const maxValue = Math.max(MIN_SCALE_MAX, ...values);
   const ticks = hasTicks ? computeTicks(maxValue) : [];
   const scaleMax = Math.max(maxValue, ...ticks);
   const gutterWidth = TICK_GUTTER_PADDING + String(scaleMax).length * TICK_DIGIT_WIDTH;
