@@ -1,70 +1,111 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
+import { createInstance } from 'i18next';
+import { buildSampleLog } from '../dev/samples/sampleLogs';
+import { getTrailingDaysRange } from '../src/entries/days';
+import { createFormatters } from '../src/i18n/createFormatters';
+import { TRANSLATIONS } from '../src/i18n/translations';
+import { buildReportHtml } from '../src/report/buildReportHtml';
+import { getPageSize } from '../src/report/pageSize';
 import { clickButton, clickControl } from './pageActions';
 
+const NOW = Date.parse('2026-10-21T15:20+01:00');
 /** WebKit prints a CSS pixel as 0.8 points, where Chromium prints it as 0.75. */
 const PRINT_SCALES = { android: 1, ios: 0.8 / 0.75 };
+const PAGE_SIZES = { Letter: getPageSize('US'), A4: getPageSize('GB') };
+/** A heavy year has about 70 table pages, which take long to print. */
+const MAX_TABLE_PAGE_COUNT = 6;
 
-async function openReportScreen(page, sample) {
-  await page.clock.install({ time: '2026-10-21T15:20+01:00' });
-  await page.goto(`/insights?sample=${sample}&devMenu=hidden`);
-  await clickButton(page, 'Report');
+/** Lengthens each word of `translation` by at least 35%, except in keys and placeholders. */
+function lengthenWords(translation) {
+  return JSON.parse(JSON.stringify(translation), (_, value) =>
+    typeof value === 'string'
+      ? value.replace(/\p{L}+(?![^{]*\})/gu, (word) =>
+          word.padEnd(Math.ceil(word.length * 1.35), word.toLowerCase()),
+        )
+      : value,
+  );
 }
 
-/** Shares a PDF report and returns a new page that holds its HTML. */
-async function openSharedDocument(page) {
-  await clickButton(page, 'Share report');
-  const html = await page.getByTitle('PDF preview').getAttribute('srcdoc');
-  const documentPage = await page.context().newPage();
-  await documentPage.setContent(html);
-  return documentPage;
-}
+/** Portuguese has the longest dates of the supported languages. */
+const LANGUAGES = [
+  ...Object.entries(TRANSLATIONS).map(([name, translation]) => ({
+    name,
+    locale: name,
+    translation,
+  })),
+  { name: '35% longer text', locale: 'pt-BR', translation: lengthenWords(TRANSLATIONS.en) },
+];
 
-/** Prints to test-results/<test>/<name>-<platform>.pdf and returns the page count per platform. */
-async function printDocument(documentPage, name) {
-  const pageCounts = {};
-  for (const [platform, scale] of Object.entries(PRINT_SCALES)) {
-    const path = test.info().outputPath(`${name}-${platform}.pdf`);
-    const pdf = await documentPage.pdf({ path, scale, preferCSSPageSize: true });
-    pageCounts[platform] = pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
-  }
-  return pageCounts;
-}
-
-for (const [locale, paper] of [
-  ['en-US', 'Letter'],
-  ['en-GB', 'A4'],
-]) {
-  test.describe(paper, () => {
-    test.use({ locale });
-
-    for (const [sample, period] of [
-      ['typicalYear', '14 days'],
-      ['heavy', '1 year'],
-    ]) {
-      test(`prints the summary of ${period} of ${sample} on one page, and each table on one page`, async ({
-        page,
-      }) => {
-        await openReportScreen(page, sample);
-        await clickControl(page, 'radio', period);
-        await clickControl(page, 'switch', 'Include notes');
-        const documentPage = await openSharedDocument(page);
-        const tablePages = documentPage.locator('section.entries');
-        const expectedCount = 1 + (await tablePages.count());
-
-        const reportPageCounts = await printDocument(documentPage, 'report');
-        await tablePages.evaluateAll((sections) => sections.forEach((section) => section.remove()));
-        const summaryPageCounts = await printDocument(documentPage, 'summary');
-
-        expect(summaryPageCounts).toEqual({ android: 1, ios: 1 });
-        expect(reportPageCounts).toEqual({ android: expectedCount, ios: expectedCount });
-      });
-    }
+async function buildSampleReport({ sample, dayCount, pageSize, locale, translation }) {
+  const t = await createInstance().init({
+    lng: locale,
+    resources: { [locale]: { translation } },
+    interpolation: { escapeValue: false },
+  });
+  return buildReportHtml(buildSampleLog(sample, NOW), {
+    t,
+    formatters: createFormatters(locale, null),
+    language: locale,
+    page: pageSize,
+    range: getTrailingDaysRange(NOW, dayCount),
+    now: NOW,
+    includesNotes: true,
   });
 }
 
+/** Prints to test-results/<test>/<name>-<platform>.pdf. Each section starts a new page. */
+async function expectOnePagePerSection(page, html, name) {
+  await page.setContent(html);
+  await page
+    .locator('section.entries')
+    .evaluateAll(
+      (sections, maxCount) => sections.slice(maxCount).forEach((section) => section.remove()),
+      MAX_TABLE_PAGE_COUNT,
+    );
+  const sectionCount = await page.locator('section').count();
+  for (const [platform, scale] of Object.entries(PRINT_SCALES)) {
+    const path = test.info().outputPath(`${name}-${platform}.pdf`);
+    const pdf = await page.pdf({ path, scale, preferCSSPageSize: true });
+    const pageCount = pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+    expect(pageCount, path).toBe(sectionCount);
+  }
+}
+
+async function openReportScreen(page) {
+  await page.clock.install({ time: NOW });
+  await page.goto('/insights?sample=typicalYear&devMenu=hidden');
+  await clickButton(page, 'Report');
+}
+
+for (const language of LANGUAGES) {
+  for (const [sample, dayCount] of [
+    ['typicalYear', 14],
+    ['heavy', 365],
+  ]) {
+    test(`${language.name}, ${dayCount} days of ${sample}: the summary and each table fit one page`, async ({
+      page,
+    }) => {
+      for (const [paper, pageSize] of Object.entries(PAGE_SIZES)) {
+        const html = await buildSampleReport({ ...language, sample, dayCount, pageSize });
+
+        await expectOnePagePerSection(page, html, paper);
+      }
+    });
+  }
+}
+
+test('prints the PDF report from the fake share sheet', async ({ page, context }) => {
+  await openReportScreen(page);
+
+  await clickButton(page, 'Share report');
+
+  const html = await page.getByTitle('PDF preview').getAttribute('srcdoc');
+  await expectOnePagePerSection(await context.newPage(), html, 'report');
+});
+
 test('saves the Markdown report from the fake share sheet', async ({ page }) => {
-  await openReportScreen(page, 'typicalYear');
+  await openReportScreen(page);
   await clickControl(page, 'radio', 'Markdown');
   await clickButton(page, 'Share report');
 

@@ -2,7 +2,7 @@ import type { Entry } from '../entries/entry';
 import { isFlagged } from '../entries/flagReasons';
 import { memoize } from '../utils/memoize';
 import { buildEntryTable, type EntryTableOptions } from './buildEntryTable';
-import { buildTextElement, escapeHtml } from './html';
+import { buildTextElement, escapeHtml, NO_BREAK_SPACE } from './html';
 import { getContentSize, type PageSize } from './pageSize';
 import { estimateLineCount, getRowHeight, paginateRows } from './pagination';
 
@@ -13,6 +13,8 @@ const COLUMN_PERCENTAGES = [2, 11, 8.5, 8, 13.5, 9.5, 19, 17.5, 11];
 const NOTE_COLUMN_INDEX = 2;
 /** The height in CSS pixels of a page's title and column headers, plus a margin of error. */
 const RESERVED_HEIGHT = 70;
+/** The number of characters that fit on one line of the symptoms and details columns. */
+const MAX_UNBROKEN_LENGTH = 19;
 
 interface EntryPagesOptions extends EntryTableOptions {
   page: PageSize;
@@ -23,6 +25,12 @@ interface EntryRow {
   position: number;
   html: string;
   height: number;
+}
+
+/** Also keeps a short "field: value" on one line. */
+function escapeCellText(text: string): string {
+  const html = escapeHtml(text);
+  return text.length > MAX_UNBROKEN_LENGTH ? html : html.replace(': ', `:${NO_BREAK_SPACE}`);
 }
 
 function joinCells(tagName: 'th' | 'td', escapedCells: readonly string[]): string {
@@ -71,7 +79,7 @@ export function buildEntryPagesHtml(entries: readonly Entry[], options: EntryPag
   const { header, rows } = buildEntryTable(
     entries,
     { ...options, includesNotes: false },
-    escapeHtml,
+    escapeCellText,
   );
   const columns = COLUMN_PERCENTAGES.map((percentage) => `<col style="width:${percentage}%">`);
   const tableHead = `<colgroup>${columns.join('')}</colgroup><thead>${joinCells('th', ['', ...header])}</thead>`;

@@ -20,7 +20,7 @@ const MARKER_RADIUS = 7.2;
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_HEIGHT = ROW_HEIGHT - 2;
 const BAR_WIDTH_RATIO = 0.8;
-const MAX_DATE_LABEL_COUNT = 7;
+const MAX_DATE_LABEL_COUNTS = { withYear: 5, withoutYear: 7 };
 
 interface ChartRow {
   label: string;
@@ -85,8 +85,10 @@ function buildRow(row: ChartRow, { formatters }: TextContext): string {
 }
 
 function buildDateAxis(days: readonly DayGroup[], { t, formatters }: TextContext): string {
-  const formatDay = days.length < DAYS_PER_YEAR ? formatters.formatMonthDay : formatters.formatDate;
-  const labelStep = Math.ceil(days.length / MAX_DATE_LABEL_COUNT);
+  const hasYear = days.length >= DAYS_PER_YEAR;
+  const formatDay = hasYear ? formatters.formatDate : formatters.formatMonthDay;
+  const maxLabelCount = MAX_DATE_LABEL_COUNTS[hasYear ? 'withYear' : 'withoutYear'];
+  const labelStep = Math.ceil(days.length / maxLabelCount);
   const labels = days.map(({ key }, index) => {
     // A label near the right edge would overlap the heading of the totals.
     if (index % labelStep !== 0 || days.length - index <= labelStep / 2) {

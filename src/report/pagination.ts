@@ -3,7 +3,7 @@ export const TABLE_METRICS = {
   fontSize: 10,
   lineHeight: 12,
   verticalPadding: 3,
-  rightPadding: 5,
+  rightPadding: 6,
   borderWidth: 1,
 };
 

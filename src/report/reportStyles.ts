@@ -10,6 +10,9 @@ export const PRINT_COLORS = {
   shade: '#F6F1E7',
 };
 
+/** A shorter summary spreads its blocks over this height in CSS pixels, which fits Letter and A4. */
+const SUMMARY_MIN_HEIGHT = 860;
+
 export function buildReportStyles({ width, height, margin }: PageSize): string {
   const { text, secondaryText, accent, rule, shade } = PRINT_COLORS;
   const { fontSize, lineHeight, verticalPadding, rightPadding, borderWidth } = TABLE_METRICS;
@@ -34,12 +37,12 @@ th { border-bottom: 1px solid ${text}; }
 .heading { display: flex; align-items: baseline; gap: 14px; }
 .heading > :first-child { flex: 1; }
 
-.summary > * + * { margin-top: 12px; }
+.summary { display: flex; flex-direction: column; justify-content: space-between; min-height: ${SUMMARY_MIN_HEIGHT}px; }
+.summary > * + * { margin-top: 8px; }
 .summary header strong { font-size: 14px; }
 .summary th { color: ${secondaryText}; font-size: 9.5px; font-weight: 400; }
 .summary td { padding: 1px 0; border-bottom: 1px solid ${rule}; font-size: 10.5px; }
-.summary tr > * + * { padding-left: 6px; }
-.summary td + td { padding-left: 6px; }
+.summary th + th, .summary td + td { padding-left: 6px; }
 .summary table + small { margin-top: 3px; }
 .figures {
   display: grid; grid-template-columns: repeat(4, 1fr); gap: 7px 10px;
@@ -50,7 +53,8 @@ th { border-bottom: 1px solid ${text}; }
 .chart { display: block; width: 100%; }
 .breakdowns { display: grid; grid-template-columns: 28fr 28fr 44fr; gap: 14px; }
 .breakdowns tr > * + * { text-align: right; white-space: nowrap; }
-.flags td { white-space: nowrap; line-height: 12px; }
+.flags th, .flags td { white-space: nowrap; line-height: 12px; }
+.flags td:first-child { font-weight: 700; }
 .flags td:last-child { width: 72%; font-size: 10px; white-space: normal; }
 .legend { display: flex; gap: 4px; margin-top: 3px; list-style: none; }
 .legend li { flex: 1; display: flex; align-items: center; gap: 3px; font-size: 9.5px; line-height: 11px; }

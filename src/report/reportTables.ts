@@ -9,10 +9,11 @@ import {
 } from '../statistics/detailBreakdowns';
 import { formatShare, getFlagReasonLabel, type TextContext } from '../statistics/figureLabels';
 import { groupEntriesBySymptom } from '../statistics/symptoms';
+import { NO_BREAK_SPACE } from './html';
 import type { SummaryContext } from './reportFigures';
 
 /** More dates per reason would push the summary onto a second page. */
-const MAX_FLAG_DATE_COUNT = 8;
+const MAX_FLAG_DATE_COUNT = 7;
 
 /** Unescaped text. The first cell of `header` is the table's title. */
 export interface ReportTable {
@@ -21,15 +22,24 @@ export interface ReportTable {
   footnote?: string;
 }
 
-function formatPercentShare(part: number, total: number, { t, formatters }: TextContext): string {
+/** Rounds to a whole number, but never to 0 or 100 when `part` is neither 0 nor `total`. */
+function formatPercent(part: number, total: number, { t, formatters }: TextContext): string {
+  const percent = Math.round((part / total) * 100);
+  if (percent === 0 && part > 0) {
+    return t('insights.lessThan', { value: formatters.formatNumber(1) });
+  }
+  if (percent === 100 && part < total) {
+    return t('insights.moreThan', { value: formatters.formatNumber(99) });
+  }
+  return formatters.formatNumber(percent);
+}
+
+function formatPercentShare(part: number, total: number, context: TextContext): string {
+  const { t } = context;
   if (total === 0) {
     return t('insights.notRecorded');
   }
-  const roundedPercent = Math.round((part / total) * 100);
-  const percent =
-    part > 0 && roundedPercent === 0
-      ? t('insights.lessThan', { value: formatters.formatNumber(1) })
-      : formatters.formatNumber(roundedPercent);
+  const percent = formatPercent(part, total, context);
   return t('report.document.percentShare', { part, total, percent });
 }
 
@@ -102,7 +112,7 @@ function formatFlagDates(entries: readonly Entry[], { t, formatDay }: SummaryCon
   const dates = days
     .slice(0, MAX_FLAG_DATE_COUNT)
     .map(([dayStart, { length: entryCount }]) => {
-      const date = formatDay(dayStart);
+      const date = formatDay(dayStart).replace(/ /g, NO_BREAK_SPACE);
       return entryCount === 1 ? date : t('report.document.repeatedDate', { date, entryCount });
     })
     .join('; ');
