@@ -20,6 +20,7 @@ export interface Manifest extends ChildElements {
     allowBackup?: string;
     fullBackupContent?: string;
     dataExtractionRules?: string;
+    usesCleartextTraffic?: string;
   };
 }
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import {
   COMPONENT_TAGS,
@@ -26,6 +26,13 @@ const EXPECTED_PERMISSIONS = [
   'VIBRATE',
   'WAKE_LOCK',
 ].map((name) => `android.permission.${name}`);
+
+/** The adapters refer to these by name, which no compiler checks. */
+const EXPECTED_RESOURCES = [
+  'drawable-xxhdpi/notification_icon.png',
+  'mipmap-anydpi-v26/shortcut_add_entry.xml',
+  'mipmap-anydpi-v26/shortcut_start_timer.xml',
+];
 
 /** Stands in for the manifests of Firebase, a Maven dependency that only Gradle downloads. */
 const FIREBASE_MANIFEST: Manifest = {
@@ -74,6 +81,13 @@ function checkLocales(sourceDirectory: string): void {
   );
 }
 
+function checkResources(sourceDirectory: string): void {
+  const missingResources = EXPECTED_RESOURCES.filter(
+    (resourcePath) => !existsSync(path.join(sourceDirectory, 'res', resourcePath)),
+  );
+  assert.deepEqual(missingResources, []);
+}
+
 function getMetaDataValue({ application }: Manifest, key: string): string | undefined {
   return application?.['meta-data']?.find(({ name }) => name === key)?.value;
 }
@@ -84,6 +98,8 @@ export function checkAndroidProject(projectDirectory: string, expectedMapsKey: s
   checkMergedManifest([manifest, ...readLibraryManifests(), FIREBASE_MANIFEST]);
   checkBackupRules(sourceDirectory, manifest);
   checkLocales(sourceDirectory);
+  checkResources(sourceDirectory);
+  assert.equal(manifest.application?.usesCleartextTraffic, undefined);
   assert.equal(getMetaDataValue(manifest, 'com.google.android.geo.API_KEY'), expectedMapsKey);
   assert.equal(getMetaDataValue(manifest, 'firebase_messaging_auto_init_enabled'), 'false');
   assert.match(

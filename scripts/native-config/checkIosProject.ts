@@ -15,11 +15,13 @@ const EXPECTED_USAGE_DESCRIPTIONS = {
   NSLocationWhenInUseUsageDescription: 'location',
   NSMotionUsageDescription: 'motion',
 };
-const APP_GROUP_ENTITLEMENT = { 'com.apple.security.application-groups': ['group.app.privy.log'] };
+const APP_GROUP = 'group.app.privy.log';
+const APP_GROUP_ENTITLEMENT = { 'com.apple.security.application-groups': [APP_GROUP] };
 const ORIENTATION_COUNT = 4;
 
 function readPropertyList(iosDirectory: string, relativePath: string): PropertyList {
-  return { ...plist.parse(readFileSync(path.join(iosDirectory, relativePath), 'utf8')) };
+  // The parser's dictionaries have no prototype, so they would never equal an object literal.
+  return structuredClone(plist.parse(readFileSync(path.join(iosDirectory, relativePath), 'utf8')));
 }
 
 function readExpectedDescriptions(language: string): [key: string, text: string][] {
@@ -44,7 +46,9 @@ function checkInfoPlist(info: PropertyList): void {
   assert.deepEqual(descriptions.sort(), readExpectedDescriptions('en'));
 
   const expectedValues = {
+    ExpoWidgetsAppGroupIdentifier: APP_GROUP,
     ExpoWidgets_EnablePushNotifications: false,
+    NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     NSSupportsLiveActivities: true,
     RCTAsyncStorageExcludeFromBackup: false,
     UIBackgroundModes: undefined,
