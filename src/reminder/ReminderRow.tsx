@@ -41,9 +41,14 @@ function ReminderTimeRow(): ReactNode {
   );
 }
 
-function PermissionRow(): ReactNode {
+function PermissionRow({ onRequest }: { onRequest: () => Promise<boolean> }): ReactNode {
   const { t } = useTranslation();
-  const handlePress = useAsyncAction(openSettings);
+  // iOS lists the permission in its settings only after a request, which a restored app never made.
+  const handlePress = useAsyncAction(async () => {
+    if (!(await onRequest())) {
+      await openSettings();
+    }
+  });
   return (
     <ListRow
       icon={BellOff}
@@ -66,9 +71,15 @@ export function ReminderRow(): ReactNode {
     notificationScheduler.hasPermission,
   );
 
+  async function requestPermission(): Promise<boolean> {
+    const isGranted = await notificationScheduler.requestPermission(buildReminderChannel(t));
+    setHasPermission(isGranted);
+    return isGranted;
+  }
+
   const handleChange = useAsyncAction(async (isOn: boolean) => {
     if (isOn) {
-      setHasPermission(await notificationScheduler.requestPermission(buildReminderChannel(t)));
+      await requestPermission();
     }
     await settingsStore.updateSettings({ reminderOn: isOn });
   });
@@ -82,7 +93,8 @@ export function ReminderRow(): ReactNode {
         isOn={reminderOn}
         onChange={handleChange}
       />
-      {reminderOn && (hasPermission === false ? <PermissionRow /> : <ReminderTimeRow />)}
+      {reminderOn && hasPermission === false && <PermissionRow onRequest={requestPermission} />}
+      {reminderOn && hasPermission !== false && <ReminderTimeRow />}
     </>
   );
 }

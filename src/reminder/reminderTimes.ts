@@ -7,7 +7,7 @@ import { MINUTES_PER_HOUR } from '../utils/timeUnits';
  * A repeating trigger cannot skip a day, so each day has its own notification.
  * iOS keeps at most 64 pending notifications for an app.
  */
-export const REMINDER_DAY_COUNT = 60;
+const REMINDER_DAY_COUNT = 60;
 
 /** Returns the instant on the local day of `timestamp` at which the clock shows `minuteOfDay`. */
 export function setMinuteOfDay(timestamp: number, minuteOfDay: number): number {
