@@ -13,7 +13,7 @@ interface FakeShortcutState {
 
 export interface FakeAppShortcuts extends AppShortcuts {
   store: StoreApi<FakeShortcutState>;
-  pressShortcut(id: ShortcutId): void;
+  pressShortcut(id: ShortcutId, pressedAt?: number): void;
 }
 
 export function createFakeAppShortcuts(): FakeAppShortcuts {
@@ -23,6 +23,6 @@ export function createFakeAppShortcuts(): FakeAppShortcuts {
     store,
     addPressListener: addListener,
     registerShortcuts: async (titles) => store.setState({ titles }),
-    pressShortcut: (id) => emitEvent({ id, pressedAt: Date.now() }),
+    pressShortcut: (id, pressedAt = Date.now()) => emitEvent({ id, pressedAt }),
   };
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { LIVE_TIMER_ACTION_TYPES } from '../../src/services/LiveTimer';
+import { MAX_DURATION_MS } from '../../src/entries/validateEntryDraft';
 import { SHORTCUT_IDS } from '../../src/services/AppShortcuts';
+import { LIVE_TIMER_ACTION_TYPES } from '../../src/services/LiveTimer';
 import { buildLiveTimerLink } from '../../src/services/liveTimerLinks';
 import { ElapsedTime } from '../../src/timer/ElapsedTime';
 import { Card } from '../../src/ui/Card';
@@ -15,12 +16,22 @@ interface SystemSectionProps {
   onClose: () => void;
 }
 
-function LiveTimerCard({ fakes: { liveTimer }, onClose }: SystemSectionProps): ReactNode {
+function LiveTimerCard({ fakes, onClose }: SystemSectionProps): ReactNode {
+  const { appShortcuts, liveTimer } = fakes;
   const content = useStore(liveTimer.store, (state) => state.timer?.content);
   if (content === undefined) {
     return (
       <Card label="Lock screen">
         <Text color="secondaryText">No live timer</Text>
+        <ChipGroup>
+          <Chip
+            label="Start a timer 4 hours ago"
+            onPress={() => {
+              onClose();
+              appShortcuts.pressShortcut('startTimer', Date.now() - MAX_DURATION_MS);
+            }}
+          />
+        </ChipGroup>
       </Card>
     );
   }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../utils/timeUnits';
 
-export const LOCK_TIMEOUT_MS = MINUTE_MS;
+const LOCK_TIMEOUT_MS = MINUTE_MS;
 
 export interface LockState {
   /** The instant of the launch or of the latest timeout, or null while the app is unlocked. */

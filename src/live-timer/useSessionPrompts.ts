@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
 import { useStores } from '../storage/useStores';
 import { finishTimer } from '../timer/sessionActions';
@@ -8,20 +7,11 @@ import { useConfirmedDiscard } from '../timer/useConfirmedDiscard';
 import { useShowDialog } from '../ui/DialogProvider';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { useIsLocked } from '../ui/useIsLocked';
-import type { Unsubscribe } from '../utils/createEventEmitter';
+import { useIsInForeground } from '../utils/useIsInForeground';
 import { getOverdueAt, selectRunningSession, type RunningSession } from './runningSession';
 
 /** A Done or Discard that opens the app can arrive after the foreground event. It has priority. */
 const MIN_OVERDUE_PROMPT_DELAY_MS = 500;
-
-function subscribeToAppState(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-function useIsInBackground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'background');
-}
 
 function useOverduePrompt(): (session: RunningSession) => Promise<void> {
   const { t } = useTranslation();
@@ -56,7 +46,7 @@ function useOverduePrompt(): (session: RunningSession) => Promise<void> {
  */
 export function useSessionPrompts(session: RunningSession | null): (sessionId: string) => void {
   const isLocked = useIsLocked();
-  const isInBackground = useIsInBackground();
+  const isInForeground = useIsInForeground();
   const confirmDiscard = useConfirmedDiscard();
   const showOverduePrompt = useOverduePrompt();
   const runExclusively = useAsyncAction((showPrompt: () => Promise<void>) => showPrompt());
@@ -86,13 +76,13 @@ export function useSessionPrompts(session: RunningSession | null): (sessionId: s
   );
 
   useEffect(() => {
-    if (session === null || isLocked || isInBackground) {
+    if (session === null || isLocked || !isInForeground) {
       return undefined;
     }
     const delayMs = Math.max(getOverdueAt(session) - Date.now(), MIN_OVERDUE_PROMPT_DELAY_MS);
     const timer = setTimeout(() => handleOverdueSession(session), delayMs);
     return () => clearTimeout(timer);
-  }, [isInBackground, isLocked, session]);
+  }, [isInForeground, isLocked, session]);
 
   return requestDiscard;
 }
