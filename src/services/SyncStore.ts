@@ -46,6 +46,17 @@ export function selectNewestVersions(
   return newestById;
 }
 
+/** The store keeps a tombstone for good, so it must not reveal when the entry happened. */
+function toStoredEntry(entry: Entry): Entry {
+  const { startAt, createdAt, deletedAt } = entry;
+  return {
+    ...entry,
+    startAt: deletedAt ?? startAt,
+    createdAt: deletedAt ?? createdAt,
+    syncState: 'synced',
+  };
+}
+
 /** Returns the content of a shard that holds `storedEntries` after a push of `entries`. */
 export function mergePushedEntries(
   storedEntries: readonly RemoteEntry[],
@@ -53,7 +64,7 @@ export function mergePushedEntries(
 ): RemoteEntry[] {
   const storedById = selectNewestVersions(storedEntries);
   const pushedEntries = entries.map<RemoteEntry>((entry) => ({
-    entry: { ...entry, syncState: 'synced' },
+    entry: toStoredEntry(entry),
     replacedUpdatedAt: storedById.get(entry.id)?.entry.updatedAt ?? null,
   }));
   return [...selectNewestVersions([...storedById.values(), ...pushedEntries]).values()];

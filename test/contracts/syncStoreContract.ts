@@ -8,7 +8,7 @@ function sortById(entries) {
 }
 
 /** Pulls every page after `since`. */
-export async function pullAll(store, since = null) {
+async function pullAll(store, since = null) {
   const rowsByShard = new Map();
   let page = { cursor: since, hasMore: true };
   while (page.hasMore) {

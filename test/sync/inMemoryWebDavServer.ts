@@ -59,7 +59,6 @@ export function createInMemoryWebDavServer() {
   }
 
   return {
-    directoryUrls,
     filesByUrl,
     requests,
     readAllText: () =>

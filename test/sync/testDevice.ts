@@ -11,13 +11,13 @@ import { createSyncEngine } from '../../src/sync/syncEngine';
 /** The stores and the sync engine of one phone, without screens. */
 export class TestDevice {
   /** `services` replaces fakes. The default connector is the WebDAV adapter on `fetch`. */
-  constructor({ fetch, entries = [], clockSkewMs = 0, createUuid = randomUUID, ...services }) {
+  constructor({ fetch, entries = [], clockSkewMs = 0, ...services }) {
     this.getNow = () => Date.now() + clockSkewMs;
     this.services = {
       keyValueStore: createSeededKeyValueStore(entries),
       secureStore: createFakeSecureStore(),
       networkMonitor: createFakeNetworkMonitor(),
-      remoteConnector: createWebDavConnector(fetch, createUuid),
+      remoteConnector: createWebDavConnector(fetch, randomUUID),
       ...services,
     };
   }

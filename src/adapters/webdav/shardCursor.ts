@@ -1,6 +1,5 @@
 import { SYNC_SHARDS } from '../../services/SyncStore';
 import type { RemoteFile } from './parseListing';
-import { TEMPORARY_SUFFIX } from './webDavDirectory';
 
 /** A page holds one shard, and further ones within these limits, so that it fits the timeout. */
 const MAX_PAGE_BYTES = 400_000;
@@ -11,14 +10,9 @@ export type FilesByShard = Map<number | null, RemoteFile[]>;
 /** For each shard index, the signature that it had when it was last pulled. */
 export type ShardCursor = Record<number, string>;
 
-export function isCommitted({ name }: RemoteFile): boolean {
-  return !name.endsWith(TEMPORARY_SUFFIX);
-}
-
 /** Files are immutable, so a name identifies the content. The ETag and size reveal corruption. */
 export function getShardSignature(files: readonly RemoteFile[] = []): string {
   return files
-    .filter(isCommitted)
     .map(({ name, etag, byteLength }) => `${name} ${etag} ${byteLength}`)
     .sort()
     .join();

@@ -61,6 +61,10 @@ function getErrorCode(method: string, status: number): RemoteErrorCode {
   if (method === 'PROPFIND' && UNKNOWN_METHOD_STATUSES.includes(status)) {
     return 'notWebDav';
   }
+  if (method === 'MOVE' && status === HTTP_STATUS.notFound) {
+    // Another device has deleted the temporary file. The address is correct.
+    return 'serverError';
+  }
   return ERROR_CODES_BY_STATUS[status] ?? 'serverError';
 }
 

@@ -80,7 +80,9 @@ export function createWebDavDirectory(
     async deleteFile(name, signal) {
       // Both statuses occur when another device deletes the same file.
       const allowedStatuses = [HTTP_STATUS.notFound, HTTP_STATUS.locked];
-      await sendRequest('DELETE', getPath(name), { signal, allowedStatuses });
+      // Nextcloud would otherwise keep the details of deleted entries in its trash bin.
+      const headers = { 'X-NC-Skip-Trashbin': 'true' };
+      await sendRequest('DELETE', getPath(name), { signal, headers, allowedStatuses });
     },
   };
 }

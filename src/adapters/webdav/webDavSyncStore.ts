@@ -10,14 +10,13 @@ import {
 import { groupItems } from '../../utils/groupItems';
 import {
   getShardSignature,
-  isCommitted,
   listChangedShards,
   selectPageShards,
   type FilesByShard,
   type ShardCursor,
 } from './shardCursor';
 import { buildSyncFile, getFileShard, parseSyncFile } from './syncFile';
-import type { WebDavDirectory } from './webDavDirectory';
+import { TEMPORARY_SUFFIX, type WebDavDirectory } from './webDavDirectory';
 
 const MAX_PULL_ATTEMPTS = 3;
 
@@ -26,7 +25,7 @@ interface ShardContent {
   remoteEntries: RemoteEntry[];
   /** The files that a new file with `remoteEntries` makes redundant. A corrupt one is never listed. */
   replaceableNames: string[];
-  /** False when a listed file was gone: another device has replaced it. */
+  /** False when another device has replaced a listed file, or its download was damaged. */
   isComplete: boolean;
 }
 
@@ -41,10 +40,15 @@ export function createWebDavSyncStore(
 ): SyncStore {
   /** A push reuses the last pull's listing, so it replaces only versions that were pulled. */
   let lastListing: FilesByShard | undefined;
+  /** A locked file stays listed. Ignoring it keeps a pull from merging its shard endlessly. */
+  const replacedNames = new Set<string>();
 
   async function listShardFiles(signal?: AbortSignal): Promise<FilesByShard> {
     const files = (await directory.listFiles(signal)) ?? [];
-    lastListing = groupItems(files, ({ name }) => getFileShard(name));
+    lastListing = groupItems(
+      files.filter(({ name }) => !replacedNames.has(name)),
+      ({ name }) => getFileShard(name),
+    );
     return lastListing;
   }
 
@@ -53,30 +57,26 @@ export function createWebDavSyncStore(
     shard: number,
     signal?: AbortSignal,
   ): Promise<ShardContent> {
-    const content: ShardContent = {
-      shard,
-      remoteEntries: [],
-      replaceableNames: [],
-      isComplete: true,
-    };
-    for (const file of listing.get(shard) ?? []) {
-      const { name } = file;
-      if (!isCommitted(file)) {
+    const replaceableNames: string[] = [];
+    let allRows: RemoteEntry[] = [];
+    let isComplete = true;
+    for (const { name, byteLength } of listing.get(shard) ?? []) {
+      if (name.endsWith(TEMPORARY_SUFFIX)) {
         // Its push is unconfirmed, so its writer still holds the rows as pending.
-        content.replaceableNames.push(name);
+        replaceableNames.push(name);
         continue;
       }
       const bytes = await directory.readFile(name, signal);
       const rows = bytes && parseSyncFile({ name, bytes });
-      content.isComplete &&= bytes !== null;
       if (rows !== null) {
-        content.remoteEntries = [
-          ...selectNewestVersions(content.remoteEntries.concat(rows)).values(),
-        ];
-        content.replaceableNames.push(name);
+        allRows = allRows.concat(rows);
+        replaceableNames.push(name);
+      } else if (bytes === null || (byteLength > 0 && byteLength !== bytes.length)) {
+        isComplete = false;
       }
     }
-    return content;
+    const remoteEntries = [...selectNewestVersions(allRows).values()];
+    return { shard, remoteEntries, replaceableNames, isComplete };
   }
 
   async function writeShard(
@@ -87,10 +87,11 @@ export function createWebDavSyncStore(
     const { name, bytes } = buildSyncFile(shard, createUuid(), remoteEntries);
     await directory.writeFile(name, bytes, signal);
     await Promise.all(replaceableNames.map((oldName) => directory.deleteFile(oldName, signal)));
+    replaceableNames.forEach((oldName) => replacedNames.add(oldName));
     listing.set(shard, [{ name, etag: '', byteLength: bytes.length }]);
   }
 
-  /** Resolves to null when the listing went out of date while the page was read. */
+  /** Resolves to null when a shard of the page is incomplete. */
   async function readPage(since: string | null, signal?: AbortSignal): Promise<PullPage | null> {
     const cursor: ShardCursor = JSON.parse(since ?? '{}');
     const listing = await listShardFiles(signal);
