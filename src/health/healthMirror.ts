@@ -44,6 +44,12 @@ export function createHealthMirror(
   const canWrite = (): boolean =>
     settingsStore.getState().healthOn && healthStore.getAccess() === 'granted';
 
+  /** An entry that is absent from a lost or unreadable month has not been deleted. */
+  function isMonthIntact(month: string): boolean {
+    const { storedMonths, unreadableMonths } = entryStore.getState();
+    return storedMonths.includes(month) && !unreadableMonths.includes(month);
+  }
+
   async function writeShard(shard: number, samples: readonly BloatingSample[]): Promise<void> {
     // The ledger is read on each pass: after delete-everything it is gone, so no sample is deleted.
     const store = createPersistedStore<Ledger>(
@@ -55,7 +61,6 @@ export function createHealthMirror(
     await store.loadState();
     const ledger = new Map(Object.entries(store.getState()));
     const sampleIds = new Set(samples.map(({ entryId }) => entryId));
-    const { unreadableMonths } = entryStore.getState();
     let hasChanged = false;
 
     /** A failure leaves the shard dirty and does not hold up the other samples. */
@@ -81,7 +86,7 @@ export function createHealthMirror(
       }
     }
     for (const [entryId, { startAt }] of [...ledger]) {
-      if (!sampleIds.has(entryId) && !unreadableMonths.includes(getUtcMonth(startAt))) {
+      if (!sampleIds.has(entryId) && isMonthIntact(getUtcMonth(startAt))) {
         await attemptWrite(() =>
           healthStore.deleteSample(entryId).then(() => ledger.delete(entryId)),
         );
