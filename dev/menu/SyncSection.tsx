@@ -49,7 +49,9 @@ function ServerCard({ syncStore }: { syncStore: FakeSyncStore }): ReactNode {
   return (
     <Card label="Sync server">
       <Text variant="caption" color="secondaryText" selectable>
-        Login: {Object.values(TEST_LOGIN).join(' · ')}
+        {Object.entries(TEST_LOGIN)
+          .map((pair) => pair.join(': '))
+          .join('\n')}
       </Text>
       <ChipGroup>
         {DELAYS_SEC.map((delaySec) => (

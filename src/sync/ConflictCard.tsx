@@ -7,8 +7,9 @@ import type { Entry } from '../entries/entry';
 import { useStores } from '../storage/useStores';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { navigateBack } from '../ui/navigateBack';
-import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 import { usePresentToast } from '../ui/ToastProvider';
 import { SPACING } from '../ui/tokens';
 import { useAsyncAction } from '../ui/useAsyncAction';
@@ -53,11 +54,13 @@ function ConflictChoices({ entry }: { entry: Entry }): ReactNode {
 
   return (
     <Card>
-      <Notice
-        icon={Split}
-        title={t('entry.conflict')}
-        message={t(`sync.conflict.messages.${kind}`)}
-      />
+      <View style={styles.header}>
+        <Icon icon={Split} color="accentText" />
+        <Text role="heading" variant="cardTitle" style={styles.title}>
+          {t('entry.conflict')}
+        </Text>
+      </View>
+      <Text color="secondaryText">{t(`sync.conflict.messages.${kind}`)}</Text>
       {otherVersion !== undefined && kind === 'edited' ? (
         <View style={styles.versions}>
           <ConflictVersion
@@ -99,5 +102,12 @@ export function ConflictCard({ entryId }: { entryId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  versions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginBottom: -SPACING.sm,
+  },
+  title: { flex: 1 },
+  versions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

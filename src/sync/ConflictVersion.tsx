@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Entry } from '../entries/entry';
 import { useFormatters } from '../i18n/useFormatters';
 import { Sticker } from '../stickers/Sticker';
-import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
-import { RADII, SPACING } from '../ui/tokens';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
 import { listDifferences } from './listDifferences';
+
+/** It grows with the font scale, so that the two versions stack when the text is large. */
+const MIN_COLUMN_WIDTH = 116;
+const STICKER_SIZE = 56;
 
 interface ConflictVersionProps {
   source: 'local' | 'remote';
@@ -26,35 +30,37 @@ export function ConflictVersion({
 }: ConflictVersionProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const differences = listDifferences(version, otherVersion, t, useFormatters());
   return (
-    <View style={styles.version}>
+    <View style={[styles.version, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
       <View style={styles.header}>
-        <Sticker shape={version.shape} color={version.color} size={36} />
-        <Text role="heading" variant="cardTitle" style={styles.title}>
+        <Sticker shape={version.shape} color={version.color} size={STICKER_SIZE} />
+        <Text role="heading" variant="control" align="center">
           {t(`sync.conflict.${source}.title`)}
         </Text>
       </View>
       {differences.map(({ label, value }) => (
         <View key={label} style={styles.field}>
-          <Text variant="caption" color="secondaryText" style={styles.label}>
+          <Text variant="small" color="secondaryText">
             {label}
           </Text>
-          <Text
-            variant="bodyStrong"
-            color={value === null ? 'secondaryText' : 'text'}
-            style={styles.value}
-          >
+          <Text variant="bodyStrong" color={value === null ? 'secondaryText' : 'text'}>
             {value ?? t('sync.conflict.notRecorded')}
           </Text>
         </View>
       ))}
       <View style={styles.footer}>
-        <Button
-          variant="secondary"
-          label={t(`sync.conflict.${source}.keep`)}
+        <Touchable
+          role="button"
+          aria-label={t(`sync.conflict.${source}.keep`)}
           onPress={() => onChoose(version)}
-        />
+          style={styles.button}
+        >
+          <Text variant="control" color="onPrimary" align="center">
+            {t('sync.conflict.keep')}
+          </Text>
+        </Touchable>
       </View>
     </View>
   );
@@ -64,18 +70,19 @@ const useStyles = createThemedStyles((colors) => ({
   version: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 250,
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADII.block,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.sheet,
+    backgroundColor: colors.track,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
-  field: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  label: { minWidth: 68 },
-  value: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-  footer: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACING.sm },
+  header: { alignItems: 'center', gap: SPACING.xs },
+  field: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  footer: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACING.xs },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    padding: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primary,
+  },
 }));

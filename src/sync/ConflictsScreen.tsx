@@ -1,13 +1,14 @@
+import Check from 'lucide-react-native/icons/check';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryList } from '../entry-list/EntryList';
 import { useEntries } from '../storage/useEntries';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { IllustratedIntro } from '../ui/IllustratedIntro';
 import { navigateBack } from '../ui/navigateBack';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
-import { Text } from '../ui/Text';
 import { isConflict } from './logRows';
 
 export function ConflictsScreen(): ReactNode {
@@ -21,7 +22,10 @@ export function ConflictsScreen(): ReactNode {
           entries={conflicts}
           hasDateHeadings
           ListHeaderComponent={
-            <Text color="secondaryText">{t('sync.conflicts.introduction')}</Text>
+            <IllustratedIntro
+              illustration="sync"
+              message={t('sync.conflicts.introduction', { count: conflicts.length })}
+            />
           }
         />
       ) : (
@@ -31,7 +35,7 @@ export function ConflictsScreen(): ReactNode {
             title={t('sync.conflicts.empty.title')}
             message={t('sync.conflicts.empty.message')}
           >
-            <Button variant="secondary" label={t('common.done')} onPress={navigateBack} />
+            <Button icon={Check} label={t('common.done')} onPress={navigateBack} />
           </EmptyState>
         </ScrollContent>
       )}

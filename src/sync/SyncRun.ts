@@ -5,7 +5,7 @@ import { SECOND_MS } from '../utils/timeUnits';
 import type { AncestorTracker } from './ancestorTracker';
 import type { PullStateStore } from './pullStateStore';
 
-export const STORE_TIMEOUT_MS = 10 * SECOND_MS;
+const STORE_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** What one sync run works on. */
 export interface SyncRun {

@@ -5,6 +5,8 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useToday } from '../clock/useClock';
+import { getDayStart } from '../entries/days';
 import { useFormatters } from '../i18n/useFormatters';
 import { useSetting } from '../storage/useStores';
 import { ListRow } from '../ui/ListRow';
@@ -17,7 +19,8 @@ import { useSyncEngine } from './useSyncEngine';
 
 export function SyncSection(): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatTime } = useFormatters();
+  const todayStart = useToday();
   const engine = useSyncEngine();
   const { account, isPasswordMissing } = useStore(engine.accountStore);
   const isSyncOn = useSetting('syncOn');
@@ -36,9 +39,12 @@ export function SyncSection(): ReactNode {
     if (!isSyncOn) {
       return t('sync.description');
     }
-    return lastSyncAt === null
-      ? t('sync.neverSynced')
-      : t('sync.lastSync', { time: formatDateTime(lastSyncAt) });
+    if (lastSyncAt === null) {
+      return t('sync.neverSynced');
+    }
+    return getDayStart(lastSyncAt) === todayStart
+      ? t('sync.lastSyncToday', { time: formatTime(lastSyncAt) })
+      : t('sync.lastSync', { dateTime: formatDateTime(lastSyncAt) });
   }
 
   function getServerStatus(): string {

@@ -4,11 +4,14 @@ import { listRows } from './logRows';
 import { planMerge } from './planMerge';
 import { callStore, type SyncRun } from './SyncRun';
 
-/** Returns null after a local month became unreadable or readable, so that all is compared again. */
+/** Returns null after a local month was lost, became unreadable or became readable again. */
 function getValidCursor({ entryStore, pullStateStore }: SyncRun): string | null {
-  const { cursor, unreadableMonths: knownMonths } = pullStateStore.getState();
-  const { unreadableMonths } = entryStore.getState();
-  return unreadableMonths.join() === knownMonths.join() ? cursor : null;
+  const { cursor, storedMonths, unreadableMonths } = pullStateStore.getState();
+  const log = entryStore.getState();
+  const isValid =
+    storedMonths.every((month) => log.storedMonths.includes(month)) &&
+    unreadableMonths.join() === log.unreadableMonths.join();
+  return isValid ? cursor : null;
 }
 
 /** Writes the cursor after the entries, so that an interruption repeats the pull. */
@@ -24,10 +27,12 @@ async function mergeShards(
     newVersions = plan.conflictingVersions;
     return { savedEntries: plan.savedEntries, purgedIds: plan.purgedIds };
   });
+  const { storedMonths, unreadableMonths } = entryStore.getState();
   const newIds = new Set(newVersions.map(({ id }) => id));
   await pullStateStore.updateState(({ conflictingVersions }) => ({
     cursor,
-    unreadableMonths: entryStore.getState().unreadableMonths,
+    storedMonths,
+    unreadableMonths,
     conflictingVersions: conflictingVersions
       .filter(({ id }) => !newIds.has(id))
       .concat(newVersions),

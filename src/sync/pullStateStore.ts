@@ -7,7 +7,8 @@ const PULL_STATE_KEY = 'sync/pullState';
 
 export interface PullState {
   cursor: string | null;
-  /** The log's unreadable months when `cursor` was issued. A change makes the cursor invalid. */
+  /** The log's stored and unreadable months when `cursor` was issued. */
+  storedMonths: readonly string[];
   unreadableMonths: readonly string[];
   /** For each entry marked as a conflict, the other version, which may be a tombstone. */
   conflictingVersions: readonly Entry[];
@@ -15,6 +16,7 @@ export interface PullState {
 
 export const INITIAL_PULL_STATE: PullState = {
   cursor: null,
+  storedMonths: [],
   unreadableMonths: [],
   conflictingVersions: [],
 };

@@ -1,4 +1,4 @@
-import type { ServerCredentials } from '../services/RemoteConnector';
+import { RemoteError, type ServerCredentials } from '../services/RemoteConnector';
 import type { Services } from '../services/Services';
 import type { EntryChangeEvent } from '../storage/entryStore';
 import type { Stores } from '../storage/openStores';
@@ -22,8 +22,8 @@ export interface SyncEngine extends Pick<SyncScheduler, 'statusStore' | 'request
   pullStateStore: PullStateStore;
   /** Syncs now, after each change and on reconnect, until the result is called. */
   startEngine(): Unsubscribe;
-  /** Tests `credentials` against the server, and saves them if the test passes. */
-  connectAccount(credentials: ServerCredentials): Promise<void>;
+  /** Tests `credentials` and saves them. Rejects if the test fails or `cancelSignal` is aborted. */
+  connectAccount(credentials: ServerCredentials, cancelSignal?: AbortSignal): Promise<void>;
   setSyncOn(syncOn: boolean): Promise<void>;
   completePull: () => Promise<void>;
   forgetAccount: () => Promise<void>;
@@ -66,7 +66,7 @@ export function createSyncEngine(
   async function runSync(stopSignal: AbortSignal): Promise<void> {
     const run = await openRun(stopSignal);
     if (run === null) {
-      return;
+      throw new RemoteError('passwordMissing', 'syncOn is true, but no account is stored');
     }
     await pullChanges(run);
     if ((await pushChanges(run)) > 0) {
@@ -116,9 +116,12 @@ export function createSyncEngine(
       };
     },
 
-    async connectAccount(credentials) {
+    async connectAccount(credentials, cancelSignal) {
       const connection = remoteConnector.createConnection(credentials);
       await runWithTimeout(connection.testConnection, CONNECTION_TEST_TIMEOUT_MS);
+      if (cancelSignal?.aborted) {
+        throw new Error('The connection was cancelled during its test');
+      }
       await changeConfiguration(async () => {
         await settingsStore.updateSettings({ lastSyncAt: null });
         await accountStore.saveAccount(credentials);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ServerCredentials } from '../services/RemoteConnector';
 import { logError } from '../utils/logError';
@@ -36,6 +36,10 @@ export function useServerForm(): ServerForm {
   const [errorMessages, setErrorMessages] = useState<ErrorMessages>({});
   const [isConnecting, setIsConnecting] = useState(false);
   const values = { address: '', userName: '', password: '', ...account, ...changes };
+  const cancelController = useRef<AbortController>(null);
+
+  // A user who leaves during the connection test must not be connected afterwards.
+  useEffect(() => () => cancelController.current?.abort(), []);
 
   function setValue(field: FieldName, value: string): void {
     setChanges((previous) => ({ ...previous, [field]: value }));
@@ -53,8 +57,9 @@ export function useServerForm(): ServerForm {
       return false;
     }
     setIsConnecting(true);
+    cancelController.current = new AbortController();
     try {
-      await engine.connectAccount(credentials);
+      await engine.connectAccount(credentials, cancelController.current.signal);
       return true;
     } catch (error) {
       logError('Connecting to the server failed', error);
