@@ -3,10 +3,10 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/useServices';
 import { useSetting } from '../storage/useStores';
-import { SpotIllustration } from '../ui/SpotIllustration';
 import { createThemedStyles } from '../ui/theme';
 import { IsLockedContext } from '../ui/useIsLocked';
 import { logError } from '../utils/logError';
+import { AppLogo } from './AppLogo';
 import { LockScreen } from './LockScreen';
 import { useLockState } from './useLockState';
 
@@ -56,7 +56,7 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactNod
       )}
       {isCovered && !isLocked && (
         <View style={[StyleSheet.absoluteFill, styles.cover]}>
-          <SpotIllustration name="lock" />
+          <AppLogo />
         </View>
       )}
     </IsLockedContext>
