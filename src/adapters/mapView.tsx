@@ -1,16 +1,18 @@
 import Constants from 'expo-constants';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { MapViewProps } from '../services/MapView';
+import type { MapRegion, MapViewProps } from '../services/MapView';
 import type { Services } from '../services/Services';
 import { useIsDarkTheme } from '../ui/theme';
+import { useIsInForeground } from '../utils/useIsInForeground';
 import { PlatformMarkers } from './PlatformMarkers';
 
 const ANIMATION_DURATION_MS = 350;
 
-function PlatformMapView({
+function NativeMapView({
   region,
   padding,
   markers,
@@ -18,18 +20,24 @@ function PlatformMapView({
   onBackgroundPress,
 }: MapViewProps): ReactNode {
   const mapView = useRef<MapView>(null);
-  const displayedRegion = useRef(region);
-  const theme = useIsDarkTheme() ? 'dark' : 'light';
+  /** Null until the first move, which corrects initialRegion for the padding. */
+  const displayedRegion = useRef<MapRegion | null>(null);
+  const [isReady, setIsReady] = useState(false);
+  const isDarkTheme = useIsDarkTheme();
   const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
 
   useEffect(() => {
-    if (region !== displayedRegion.current) {
+    // Android drops a camera command that precedes onMapReady.
+    if (isReady && region !== displayedRegion.current) {
+      mapView.current?.animateToRegion(region, displayedRegion.current === null ? 0 : durationMs);
       displayedRegion.current = region;
-      mapView.current?.animateToRegion(region, durationMs);
     }
-  }, [region, durationMs]);
+  }, [isReady, region, durationMs]);
 
   function handleRegionChange({ longitudeDelta, ...reportedRegion }: Region): void {
+    if (displayedRegion.current === null) {
+      return;
+    }
     displayedRegion.current = {
       ...reportedRegion,
       // Android reports east minus west, which is negative across the antimeridian.
@@ -47,13 +55,12 @@ function PlatformMapView({
 
   return (
     <MapView
-      // Android reads userInterfaceStyle only when it creates the view.
-      key={theme}
       ref={mapView}
-      userInterfaceStyle={theme}
+      userInterfaceStyle={isDarkTheme ? 'dark' : 'light'}
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
       initialRegion={region}
-      mapPadding={{ ...padding, left: 0, right: 0 }}
+      // Android throws a NullPointerException if mapPadding changes between layout and onMapReady.
+      mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
       // Clustering derives the zoom level from longitudeDelta, which needs a flat, north-up view.
       rotateEnabled={false}
       pitchEnabled={false}
@@ -64,6 +71,7 @@ function PlatformMapView({
       showsPointsOfInterests={false}
       showsIndoors={false}
       zoomControlEnabled={false}
+      onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}
       style={StyleSheet.absoluteFill}
@@ -73,8 +81,22 @@ function PlatformMapView({
   );
 }
 
+/**
+ * Mounts the map only while it is visible. A paused or detached Android map (MapView.savedFeatures
+ * in react-native-maps 1.27) misses marker removals, and would show a deleted entry again.
+ */
+function AndroidMapView(props: MapViewProps): ReactNode {
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  // Android reads userInterfaceStyle only when it creates the view.
+  const themeKey = String(useIsDarkTheme());
+  return isFocused && isInForeground && <NativeMapView key={themeKey} {...props} />;
+}
+
 /** Returns null for an Android build without a Google Maps key, where MapView would crash. */
 export function getDeviceMapView(): Services['MapView'] {
-  const hasGoogleMapsKey = Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
-  return Platform.OS === 'android' && !hasGoogleMapsKey ? null : PlatformMapView;
+  if (Platform.OS === 'ios') {
+    return NativeMapView;
+  }
+  return Constants.expoConfig?.extra?.hasGoogleMapsKey === true ? AndroidMapView : null;
 }
