@@ -1,16 +1,14 @@
 import { openSettings } from 'expo-linking';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../services/useServices';
 import { useSetting, useStores } from '../storage/useStores';
-import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
 import { SwitchRow } from '../ui/SwitchRow';
-import { SPACING } from '../ui/tokens';
 import { useAsyncAction } from '../ui/useAsyncAction';
-import { logError } from '../utils/logError';
-import { useOnForeground } from '../utils/useOnForeground';
+import { useReconciliation } from '../utils/useReconciliation';
 
 /** The location switch, which is the only control that requests the permission. */
 export function LocationRow(): ReactNode {
@@ -21,16 +19,12 @@ export function LocationRow(): ReactNode {
   const [isDenied, setIsDenied] = useState(false);
 
   // The permission can be revoked in the system settings, and a one-time grant expires.
-  const checkPermission = useCallback(() => {
+  const checkPermission = useCallback(async () => {
     if (isOn) {
-      locationService.hasPermission().then(
-        (isGranted) => setIsDenied(!isGranted),
-        (error) => logError('Reading the location permission failed', error),
-      );
+      setIsDenied(!(await locationService.hasPermission()));
     }
   }, [isOn, locationService]);
-  useEffect(checkPermission, [checkPermission]);
-  useOnForeground(checkPermission);
+  useReconciliation('the location permission', checkPermission);
 
   const handleChange = useAsyncAction(async (shouldTurnOn: boolean) => {
     const locationOn = shouldTurnOn && (await locationService.requestPermission());
@@ -45,23 +39,19 @@ export function LocationRow(): ReactNode {
       <SwitchRow
         icon={MapPin}
         title={t('location.title')}
-        status={t(`location.${isDenied ? 'deniedStatus' : 'status'}.${switchState}`)}
-        hasError={isDenied}
+        status={t(`location.status.${switchState}`)}
         isOn={isOn}
         onChange={handleChange}
       />
       {isDenied && (
-        <Button
-          variant="secondary"
-          label={t('common.openSystemSettings')}
+        <ListRow
+          icon={MapPinOff}
+          title={t('common.openSystemSettings')}
+          status={t(`location.deniedStatus.${switchState}`)}
+          hasError
           onPress={openSystemSettings}
-          style={styles.settingsButton}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  settingsButton: { marginBottom: SPACING.md },
-});

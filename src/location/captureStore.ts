@@ -10,10 +10,10 @@ import { requestFix } from './requestFix';
 /** One location fix for one entry. */
 export interface Capture {
   /**
-   * The fix of a "draft" is held until the Editor saves it, which makes it a "savedDraft". The fix
-   * of a "savedDraft" or an "entry" is written to storage when it arrives.
+   * The fix of a "draft" is held until the Editor saves it, as a new "entry" or as an "edit" of a
+   * stored one. The fix of those two is written to storage when it arrives.
    */
-  target: 'draft' | 'savedDraft' | 'entry';
+  target: 'draft' | 'edit' | 'entry';
   /** Identifies the fix, so that the result of a cancelled or replaced one is ignored. */
   request: Promise<Coordinates | null>;
   result: 'pending' | 'failed' | Coordinates;
@@ -99,11 +99,11 @@ export function createCaptureStore(
       if (origin !== 'save') {
         return;
       }
-      for (const { id } of savedEntries) {
+      for (const { id, createdAt, updatedAt } of savedEntries) {
         const capture = findCapture(id);
         if (capture?.target === 'draft') {
-          updateCapture(id, { ...capture, target: 'savedDraft' });
-        } else if (capture?.target === 'savedDraft') {
+          updateCapture(id, { ...capture, target: createdAt === updatedAt ? 'entry' : 'edit' });
+        } else if (capture?.target === 'edit') {
           // Undo saves the previous revision, which did not request this fix.
           removeCapture(id);
         }
