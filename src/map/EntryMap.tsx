@@ -1,23 +1,22 @@
 import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useToday } from '../clock/useClock';
+import { StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../entries/coordinates';
 import type { Entry } from '../entries/entry';
 import { useServices } from '../services/useServices';
 import { createThemedStyles } from '../ui/theme';
-import { getZoomLevel } from './camera';
-import { buildSiteIndex, computeClusters, selectVisibleClusters, type Cluster } from './clusters';
+import type { Cluster } from './clusters';
 import { EmptyPeriodCard } from './EmptyPeriodCard';
 import { FallbackMapView } from './FallbackMapView';
 import { computeBounds, panAboveSheet, zoomIntoBounds } from './fitCamera';
 import { MapHeader } from './MapHeader';
-import { selectEntriesInPeriod, type Period } from './periods';
+import type { Period } from './periods';
 import { projectCoordinates } from './projection';
 import { SelectionSheet } from './SelectionSheet';
-import { useBuildMarker } from './useBuildMarker';
 import { useEntrySelection } from './useEntrySelection';
 import { useMapLayout } from './useMapLayout';
 import { useMapRegion } from './useMapRegion';
+import { useMarkers } from './useMarkers';
+import { useSiteIndex } from './useSiteIndex';
 import { ZoomControls } from './ZoomControls';
 
 interface EntryMapProps {
@@ -33,15 +32,12 @@ export function EntryMap({ sortedEntries, latestEntry }: EntryMapProps): ReactNo
   const MapView = isOnline && PlatformMapView ? PlatformMapView : FallbackMapView;
   const { viewportSize, padding, onMapLayout, onHeaderLayout } = useMapLayout();
 
-  const today = useToday();
   const [period, setPeriod] = useState<Period>('week');
-  const siteIndex = useMemo(
-    () => buildSiteIndex(selectEntriesInPeriod(sortedEntries, period, today)),
-    [sortedEntries, period, today],
-  );
+  const siteIndex = useSiteIndex(sortedEntries, period);
   const { entries, sites } = siteIndex;
-  const { hasSelection, selectedEntries, selectEntries, clearSelection } =
+  const { selectionScope, selectedEntries, selectEntries, clearSelection } =
     useEntrySelection(entries);
+  const hasSelection = selectionScope !== undefined;
 
   const bounds = useMemo(
     () => computeBounds(sites[0] ?? projectCoordinates(latestEntry), sites),
@@ -52,17 +48,18 @@ export function EntryMap({ sortedEntries, latestEntry }: EntryMapProps): ReactNo
     viewportSize,
     hasSelection,
   );
-  const zoomLevel = getZoomLevel(camera);
-  const clusters = useMemo(() => computeClusters(siteIndex, zoomLevel), [siteIndex, zoomLevel]);
-  const buildMarker = useBuildMarker({
+  const markers = useMarkers({
     sortedEntries,
-    selectedEntry: selectedEntries[0],
+    siteIndex,
+    camera,
+    viewportSize,
+    highlightedEntry: selectionScope === 'site' ? selectedEntries[0] : undefined,
     onPress: openCluster,
   });
 
   function openCluster(cluster: Cluster): void {
     if (cluster.sites.length === 1) {
-      selectEntries(cluster.entries);
+      selectEntries(cluster.entries, 'site');
       setCamera(panAboveSheet(camera, cluster, viewportSize));
     } else {
       clearSelection();
@@ -78,36 +75,46 @@ export function EntryMap({ sortedEntries, latestEntry }: EntryMapProps): ReactNo
 
   return (
     <View onLayout={onMapLayout} style={styles.screen}>
-      <MapView
-        region={region}
-        viewportSize={viewportSize}
-        padding={padding}
-        markers={selectVisibleClusters(clusters, camera, viewportSize).map(buildMarker)}
-        onRegionChange={setRegion}
-        onBackgroundPress={clearSelection}
-      />
       <MapHeader
         period={period}
         entryCount={entries.length}
         isOnline={isOnline}
         onSelectPeriod={selectPeriod}
+        onListEntries={() => selectEntries(entries, 'period')}
         onLayout={onHeaderLayout}
       />
-      {entries.length === 0 ? (
+      <View aria-hidden={hasSelection} collapsable={false} style={StyleSheet.absoluteFill}>
+        <MapView
+          region={region}
+          viewportSize={viewportSize}
+          padding={padding}
+          markers={markers}
+          onRegionChange={setRegion}
+          onBackgroundPress={clearSelection}
+        />
+        {entries.length > 0 && (
+          <ZoomControls
+            camera={camera}
+            viewportSize={viewportSize}
+            onCameraChange={setCamera}
+            onFit={fitBounds}
+          />
+        )}
+      </View>
+      {entries.length === 0 && (
         <EmptyPeriodCard
           latestStartAt={latestEntry.startAt}
           onShowAll={() => selectPeriod('all')}
         />
-      ) : (
-        <ZoomControls
-          camera={camera}
-          viewportSize={viewportSize}
-          onCameraChange={setCamera}
-          onFit={fitBounds}
-        />
       )}
       {hasSelection && (
-        <SelectionSheet entries={selectedEntries} topInset={padding.top} onClose={clearSelection} />
+        <SelectionSheet
+          entries={selectedEntries}
+          scope={selectionScope}
+          topInset={padding.top}
+          availableHeight={viewportSize.height + padding.bottom}
+          onClose={clearSelection}
+        />
       )}
     </View>
   );

@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { useThemeColors } from '../ui/theme';
 import type { Camera } from './camera';
+import { useFallbackColors } from './fallbackColors';
 
 const MAJOR_CELL_SIZE = 96;
 const MINOR_CELL_SIZE = MAJOR_CELL_SIZE / 4;
@@ -32,7 +32,7 @@ export const FallbackGrid = memo(function FallbackGrid({
   height,
   centerY,
 }: FallbackGridProps): ReactNode {
-  const colors = useThemeColors();
+  const colors = useFallbackColors();
   const gridWidth = width + MAJOR_CELL_SIZE;
   const gridHeight = height + MAJOR_CELL_SIZE;
 
@@ -57,9 +57,9 @@ export const FallbackGrid = memo(function FallbackGrid({
           <Path
             key={cellSize}
             d={buildGridPath(gridWidth, gridHeight, cellSize)}
-            stroke={colors.divider}
+            stroke={colors.grid}
             strokeWidth={0.7}
-            opacity={cellSize === MAJOR_CELL_SIZE ? 0.9 : 0.45}
+            opacity={cellSize === MAJOR_CELL_SIZE ? 0.9 : 0.35}
           />
         ))}
       </Svg>

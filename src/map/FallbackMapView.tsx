@@ -1,13 +1,22 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { MapViewProps } from '../services/MapView';
-import { createThemedStyles } from '../ui/theme';
-import { convertCameraToRegion, convertRegionToCamera } from './camera';
+import type { Coordinates } from '../entries/coordinates';
+import type { MapMarker, MapViewProps } from '../services/MapView';
+import { convertCameraToRegion, convertRegionToCamera, isInViewport } from './camera';
+import { ContourRings } from './ContourRings';
+import { useFallbackColors } from './fallbackColors';
 import { FallbackGrid } from './FallbackGrid';
 import { FallbackMarker } from './FallbackMarker';
+import { projectCoordinates } from './projection';
 import { ScaleBar } from './ScaleBar';
 import { useGestureCamera } from './useGestureCamera';
+import { WorldAnchor } from './WorldAnchor';
+
+/** Returns an angle that is constant for a position and differs between nearby ones. */
+function getRotationDegrees({ lat, lng }: Coordinates): number {
+  return Math.round((lat + lng) * 1e5) % 360;
+}
 
 /** A map view without tiles, for when the device is offline or has no platform map. */
 export function FallbackMapView({
@@ -18,40 +27,71 @@ export function FallbackMapView({
   onRegionChange,
   onBackgroundPress,
 }: MapViewProps): ReactNode {
-  const styles = useStyles();
+  const backgroundColor = useFallbackColors().paper;
   const targetCamera = convertRegionToCamera(region, viewportSize);
   const centerY = padding.top + viewportSize.height / 2;
-  const { camera, gesture } = useGestureCamera({
+  const { camera, gesture, isPanning } = useGestureCamera({
     targetCamera,
     viewportSize,
     centerY,
     onGestureEnd: (finalCamera) => onRegionChange(convertCameraToRegion(finalCamera, viewportSize)),
   });
 
+  // The content follows the pointer, so a pan ends on the view where it began, as a press does.
+  function handlePress(onPress: () => void): void {
+    if (!isPanning.get()) {
+      onPress();
+    }
+  }
+
+  function renderLayer(renderContent: (marker: MapMarker) => ReactNode): ReactNode {
+    return markers.map((marker) => (
+      <WorldAnchor
+        key={marker.id}
+        coordinates={marker.coordinates}
+        camera={camera}
+        centerY={centerY}
+      >
+        {renderContent(marker)}
+      </WorldAnchor>
+    ));
+  }
+
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={[StyleSheet.absoluteFill, styles.map]}>
+      <View collapsable={false} style={[StyleSheet.absoluteFill, styles.map, { backgroundColor }]}>
         <FallbackGrid
           camera={camera}
           width={viewportSize.width}
           height={padding.top + viewportSize.height + padding.bottom}
           centerY={centerY}
         />
+        {renderLayer(({ entryShare, coordinates }) => (
+          <ContourRings entryShare={entryShare} rotationDegrees={getRotationDegrees(coordinates)} />
+        ))}
         <Pressable
           accessible={false}
-          focusable={false}
-          onPress={onBackgroundPress}
+          tabIndex={-1}
+          onPress={() => handlePress(onBackgroundPress)}
           style={StyleSheet.absoluteFill}
         />
         <ScaleBar camera={targetCamera} bottom={padding.bottom} />
-        {markers.map((marker) => (
-          <FallbackMarker key={marker.id} marker={marker} camera={camera} centerY={centerY} />
+        {renderLayer((marker) => (
+          <FallbackMarker
+            marker={marker}
+            onPress={() => handlePress(marker.onPress)}
+            isInViewport={isInViewport(
+              projectCoordinates(marker.coordinates),
+              targetCamera,
+              viewportSize,
+            )}
+          />
         ))}
       </View>
     </GestureDetector>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  map: { overflow: 'hidden', backgroundColor: colors.background },
-}));
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden' },
+});

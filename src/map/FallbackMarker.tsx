@@ -1,34 +1,59 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { View } from 'react-native';
 import type { MapMarker } from '../services/MapView';
+import { Text } from '../ui/Text';
+import { createThemedStyles } from '../ui/theme';
+import { RADII } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
-import { getScreenOffset, type Camera } from './camera';
-import { MARKER_SIZE } from './clusters';
-import { projectCoordinates } from './projection';
+
+const MAX_CAPTION_WIDTH = 124;
 
 interface FallbackMarkerProps {
   marker: MapMarker;
-  camera: SharedValue<Camera>;
-  /** The distance from the top of the view to the centre of the viewport. */
-  centerY: number;
+  /** False for a marker outside the viewport, which screen readers and the Tab key skip. */
+  isInViewport: boolean;
+  onPress: () => void;
 }
 
-export function FallbackMarker({ marker, camera, centerY }: FallbackMarkerProps): ReactNode {
-  const { x, y } = projectCoordinates(marker.coordinates);
-  const translation = useAnimatedStyle(() => {
-    const offset = getScreenOffset({ x, y }, camera.get());
-    return { transform: [{ translateX: offset.x }, { translateY: offset.y }] };
-  });
+export function FallbackMarker({ marker, isInViewport, onPress }: FallbackMarkerProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Animated.View style={[styles.marker, { top: centerY }, translation]}>
-      <Touchable role="button" aria-label={marker.label} onPress={marker.onPress}>
-        {marker.content}
-      </Touchable>
-    </Animated.View>
+    <Touchable
+      role="button"
+      aria-label={marker.label}
+      aria-hidden={!isInViewport}
+      tabIndex={isInViewport ? 0 : -1}
+      onPress={onPress}
+    >
+      {marker.content}
+      {marker.caption !== null && (
+        <View style={styles.captionRow}>
+          <View style={styles.caption}>
+            <Text variant="micro" allowFontScaling={false} numberOfLines={1}>
+              {marker.caption}
+            </Text>
+          </View>
+        </View>
+      )}
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  marker: { position: 'absolute', left: '50%', margin: -MARKER_SIZE / 2 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  captionRow: {
+    position: 'absolute',
+    bottom: -12,
+    width: MAX_CAPTION_WIDTH,
+    alignSelf: 'center',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  caption: {
+    maxWidth: '100%',
+    paddingHorizontal: 7,
+    paddingVertical: 1.5,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.card,
+    boxShadow: `0 1px 4px ${colors.floatingShadow}`,
+  },
+}));

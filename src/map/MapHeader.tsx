@@ -1,76 +1,100 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { LinearGradient } from 'expo-linear-gradient';
+import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { createThemedStyles } from '../ui/theme';
-import { RADII, SPACING } from '../ui/tokens';
-import { PeriodChips } from './PeriodChips';
-import type { Period } from './periods';
+import { useThemeColors } from '../ui/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
+import { FloatingChip } from './FloatingChip';
+import { OfflineBanner } from './OfflineBanner';
+import { PERIODS, type Period } from './periods';
+
+/** Hexadecimal alpha values, from the top of the header to its bottom. */
+const SCRIM_ALPHAS = ['F5', 'D9', '00'] as const;
+const MAX_FILTER_WIDTH = 380;
 
 interface MapHeaderProps {
   period: Period;
   entryCount: number;
   isOnline: boolean;
   onSelectPeriod: (period: Period) => void;
+  onListEntries: () => void;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
+/** Keeps the status bar and the title legible over tiles and markers. */
+function HeaderScrim(): ReactNode {
+  const { background } = useThemeColors();
+  const [top, middle, bottom] = SCRIM_ALPHAS;
+  return (
+    <LinearGradient
+      colors={[background + top, background + middle, background + bottom]}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    />
+  );
+}
+
 export function MapHeader({
-  period,
+  period: selectedPeriod,
   entryCount,
   isOnline,
   onSelectPeriod,
+  onListEntries,
   onLayout,
 }: MapHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const paddingTop = useSafeAreaInsets().top + 10;
+  const insets = useSafeAreaInsets();
+  const safePadding = { paddingTop: insets.top + 10, paddingRight: insets.right + SPACING.screen };
   return (
-    <View onLayout={onLayout} style={[styles.header, { paddingTop }]}>
-      <PeriodChips selectedPeriod={period} onSelect={onSelectPeriod} />
-      <View style={styles.statusRow}>
+    <View onLayout={onLayout} style={[styles.header, safePadding]}>
+      <HeaderScrim />
+      <View style={styles.row}>
+        <Text role="heading" variant="screenTitle">
+          {t('common.tabs.map')}
+        </Text>
         {entryCount > 0 && (
-          <View style={styles.status}>
-            <Text role="heading" variant="caption" color="secondaryText" style={styles.statusText}>
-              {t('map.entryCount', { count: entryCount })}
-            </Text>
-          </View>
-        )}
-        {!isOnline && (
-          <View style={[styles.status, styles.offlineStatus]}>
-            <Icon icon={WifiOff} color="onAmberBadge" size={15} />
-            <Text role="alert" variant="caption" color="onAmberBadge" style={styles.statusText}>
-              {t('map.offline')}
-            </Text>
-          </View>
+          <FloatingChip
+            role="button"
+            icon={List}
+            label={t('map.entryCount', { count: entryCount })}
+            accessibilityLabel={t('map.listEntries', { count: entryCount })}
+            onPress={onListEntries}
+          />
         )}
       </View>
+      <View role="radiogroup" aria-label={t('map.periodLabel')} style={[styles.row, styles.filter]}>
+        {PERIODS.map((period) => (
+          <FloatingChip
+            key={period}
+            role="radio"
+            label={t(`map.periods.${period}`)}
+            isSelected={period === selectedPeriod}
+            onPress={() => onSelectPeriod(period)}
+            style={styles.periodChip}
+          />
+        ))}
+      </View>
+      {!isOnline && <OfflineBanner />}
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  header: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, pointerEvents: 'box-none' },
-  statusRow: {
+const styles = StyleSheet.create({
+  // The header precedes the map in reading order and is drawn over it.
+  header: { zIndex: 1, gap: SPACING.sm, paddingLeft: SPACING.screen, pointerEvents: 'box-none' },
+  scrim: { pointerEvents: 'none' },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 6,
     pointerEvents: 'box-none',
   },
-  status: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 11,
-    paddingVertical: 5,
-    borderRadius: RADII.block,
-    backgroundColor: colors.track,
-  },
-  offlineStatus: { backgroundColor: colors.amberBadge },
-  statusText: { flexShrink: 1 },
-}));
+  filter: { maxWidth: MAX_FILTER_WIDTH },
+  periodChip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

@@ -28,7 +28,12 @@ export function ScaleBar({ camera, bottom }: { camera: Camera; bottom: number })
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { position: 'absolute', left: 0, margin: SPACING.xl, pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    left: SPACING.screen,
+    marginBottom: SPACING.xl,
+    pointerEvents: 'none',
+  },
   bar: {
     height: 7,
     borderWidth: 2,

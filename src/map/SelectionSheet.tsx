@@ -1,6 +1,6 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Entry } from '../entries/entry';
@@ -9,17 +9,25 @@ import { useIsWideLayout } from '../ui/layout';
 import { createThemedStyles } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
 import { useBackHandler } from '../ui/useBackHandler';
+import { getSingleEntry } from './clusters';
 import { EntryCard } from './EntryCard';
 import { SheetHeader } from './SheetHeader';
+import type { SelectionScope } from './useEntrySelection';
 
-const LIST_SNAP_POINTS = ['76%'];
+const LIST_HEIGHT_FRACTION = 0.76;
+const HANDLE_HEIGHT = 24;
+const HANDLE_BAR_HEIGHT = 4;
+const LIST_TITLE_KEYS = { site: 'map.entriesHere', period: 'map.entriesOnMap' } as const;
 const WIDE_LAYOUT_SHEET_WIDTH = 400;
 
 interface SelectionSheetProps {
   /** Newest first. */
   entries: readonly Entry[];
+  scope: SelectionScope;
   /** The height at the top of the map that the sheet never covers. */
   topInset: number;
+  /** The height of the map below topInset. */
+  availableHeight: number;
   onClose: () => void;
 }
 
@@ -38,13 +46,21 @@ function BackButtonListener({ onBack }: { onBack: () => void }): null {
 }
 
 /** The card of one entry, or the list of several. */
-export function SelectionSheet({ entries, topInset, onClose }: SelectionSheetProps): ReactNode {
+export function SelectionSheet({
+  entries,
+  scope,
+  topInset,
+  availableHeight,
+  onClose,
+}: SelectionSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isWideLayout = useIsWideLayout();
-  const singleEntry = entries.length === 1 ? entries[0] : undefined;
+  const singleEntry = getSingleEntry(entries);
   const isList = singleEntry === undefined;
+  const listHeight = Math.round(availableHeight * LIST_HEIGHT_FRACTION);
+  const listSnapPoints = useMemo(() => [listHeight], [listHeight]);
   return (
     <BottomSheet
       key={isList ? 'list' : 'card'}
@@ -52,7 +68,7 @@ export function SelectionSheet({ entries, topInset, onClose }: SelectionSheetPro
       accessibilityRole="none"
       accessibilityLabel={null}
       topInset={topInset}
-      snapPoints={isList ? LIST_SNAP_POINTS : undefined}
+      snapPoints={isList ? listSnapPoints : undefined}
       enableDynamicSizing={!isList}
       // A drag on the list scrolls it instead of moving the sheet.
       enableContentPanningGesture={!isList}
@@ -64,11 +80,15 @@ export function SelectionSheet({ entries, topInset, onClose }: SelectionSheetPro
     >
       {isFocused && <BackButtonListener onBack={onClose} />}
       {isList ? (
-        <>
-          <SheetHeader title={t('map.entriesHere', { count: entries.length })} onClose={onClose} />
+        // The sheet's content is unbounded until it is measured, and FlashList would mount every row.
+        <View style={{ height: listHeight - HANDLE_HEIGHT }}>
+          <SheetHeader
+            title={t(LIST_TITLE_KEYS[scope], { count: entries.length })}
+            onClose={onClose}
+          />
           {/* The key resets the scroll position when another site is selected. */}
           <EntryList key={entries.at(-1)?.id} entries={entries} hasDateHeadings />
-        </>
+        </View>
       ) : (
         <EntryCard entry={singleEntry} onClose={onClose} />
       )}
@@ -89,8 +109,8 @@ const useStyles = createThemedStyles((colors) => ({
   handle: {
     alignSelf: 'center',
     width: 40,
-    height: 4,
-    marginVertical: 10,
+    height: HANDLE_BAR_HEIGHT,
+    marginVertical: (HANDLE_HEIGHT - HANDLE_BAR_HEIGHT) / 2,
     borderRadius: RADII.pill,
     backgroundColor: colors.controlOutline,
   },

@@ -62,6 +62,13 @@ export function getScreenOffset(point: WorldPoint, camera: Camera): ScreenOffset
   };
 }
 
+export function isInViewport(point: WorldPoint, camera: Camera, size: ViewportSize): boolean {
+  return (
+    Math.abs(point.y - camera.y) <= (size.height / 2) * camera.resolution &&
+    Math.abs(getWrappedOffset(point.x, camera.x)) <= (size.width / 2) * camera.resolution
+  );
+}
+
 /** Moves the map's content by `translation`. The centre stays on the map. */
 export function panCamera({ x, y, resolution }: Camera, translation: ScreenOffset): Camera {
   'worklet';

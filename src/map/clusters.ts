@@ -1,10 +1,9 @@
 import { hasCoordinates, type Coordinates } from '../entries/coordinates';
-import { findDominantSticker, type StickerAppearance } from '../entries/dominantSticker';
 import type { Entry } from '../entries/entry';
 import type { ViewportSize } from '../services/MapView';
-import { getResolution, type Camera } from './camera';
+import { getResolution, isInViewport, type Camera } from './camera';
 import { groupPoints } from './groupPoints';
-import { getWrappedOffset, projectCoordinates, type WorldPoint } from './projection';
+import { projectCoordinates, type WorldPoint } from './projection';
 
 /** The width and height of a marker, and so the least distance between two, in points. */
 export const MARKER_SIZE = 60;
@@ -12,6 +11,7 @@ export const MARKER_SIZE = 60;
 export const OVERSCAN = 200;
 /** At this level a marker covers 40 to 70 m, which is about the error of an indoor fix. */
 const SITE_ZOOM_LEVEL = 17;
+const SITE_SPACING = MARKER_SIZE * getResolution(SITE_ZOOM_LEVEL);
 
 /** The entries of one toilet, which no zoom level splits. It has the id of its first entry. */
 export interface Site extends WorldPoint {
@@ -34,14 +34,13 @@ export interface Cluster extends WorldPoint {
   sites: Site[];
   /** Sorted by startAt. */
   entries: Entry[];
-  sticker: StickerAppearance;
 }
 
 export function buildSiteIndex(sortedEntries: readonly Entry[]): SiteIndex {
   const entries = sortedEntries.filter(hasCoordinates);
   const sites: Site[] = [];
-  const spacing = MARKER_SIZE * getResolution(SITE_ZOOM_LEVEL);
-  const entrySites = groupPoints(entries.map(projectCoordinates), spacing, ({ x, y }, index) => {
+  const points = entries.map(projectCoordinates);
+  const entrySites = groupPoints(points, SITE_SPACING, ({ x, y }, index) => {
     const site = { id: (entries[index] as Entry).id, x, y, entryCount: 0 };
     sites.push(site);
     return site;
@@ -60,9 +59,8 @@ export function computeClusters(
 ): Cluster[] {
   const clusters: Cluster[] = [];
   const spacing = MARKER_SIZE * getResolution(zoomLevel);
-  const genericSticker = findDominantSticker([]);
   const siteClusters = groupPoints(sites, spacing, ({ id, x, y }) => {
-    const cluster: Cluster = { id, x, y, sites: [], entries: [], sticker: genericSticker };
+    const cluster: Cluster = { id, x, y, sites: [], entries: [] };
     clusters.push(cluster);
     return cluster;
   });
@@ -76,9 +74,6 @@ export function computeClusters(
   entries.forEach((entry, index) =>
     clustersBySite.get(entrySites[index] as Site)?.entries.push(entry),
   );
-  for (const cluster of clusters) {
-    cluster.sticker = findDominantSticker(cluster.entries);
-  }
   return clusters;
 }
 
@@ -87,10 +82,13 @@ export function selectVisibleClusters(
   camera: Camera,
   { width, height }: ViewportSize,
 ): Cluster[] {
-  const maxOffsetX = (width / 2 + OVERSCAN) * camera.resolution;
-  const maxOffsetY = (height / 2 + OVERSCAN) * camera.resolution;
-  return clusters.filter(
-    ({ x, y }) =>
-      Math.abs(y - camera.y) <= maxOffsetY && Math.abs(getWrappedOffset(x, camera.x)) <= maxOffsetX,
-  );
+  // A visible entry can be SITE_SPACING from its marker, which exceeds OVERSCAN from level 19.
+  const margin = OVERSCAN + SITE_SPACING / camera.resolution;
+  const size = { width: width + 2 * margin, height: height + 2 * margin };
+  return clusters.filter((cluster) => isInViewport(cluster, camera, size));
+}
+
+/** Returns the only element of `entries`, or undefined when entries.length is not 1. */
+export function getSingleEntry(entries: readonly Entry[]): Entry | undefined {
+  return entries.length === 1 ? entries[0] : undefined;
 }

@@ -8,8 +8,8 @@ export interface Bounds extends WorldPoint {
   height: number;
 }
 
-/** The space at each edge, in points, for half a marker and, vertically, the zoom buttons. */
-const FIT_MARGIN = { x: 50, y: 105 };
+/** The space at each edge, in points, for half a marker and, at the bottom, the zoom buttons. */
+const FIT_MARGIN = { side: 60, top: 60, bottom: 126 };
 const MIN_FIT_FRACTION = 0.4;
 /** A single site opens with its neighbourhood around it. */
 const MAX_OVERVIEW_ZOOM_LEVEL = 15.5;
@@ -42,9 +42,16 @@ export function computeBounds(anchor: WorldPoint, points: readonly WorldPoint[])
 
 function getFitResolution(bounds: Bounds, { width, height }: ViewportSize): number {
   return Math.max(
-    bounds.width / Math.max(width - 2 * FIT_MARGIN.x, width * MIN_FIT_FRACTION),
-    bounds.height / Math.max(height - 2 * FIT_MARGIN.y, height * MIN_FIT_FRACTION),
+    bounds.width / Math.max(width - 2 * FIT_MARGIN.side, width * MIN_FIT_FRACTION),
+    bounds.height /
+      Math.max(height - FIT_MARGIN.top - FIT_MARGIN.bottom, height * MIN_FIT_FRACTION),
   );
+}
+
+/** Returns the camera that centres `bounds` between the margins. */
+function centerBounds({ x, y }: Bounds, resolution: number, size: ViewportSize): Camera {
+  const camera = { x, y, resolution: clampResolution(resolution, size) };
+  return { ...camera, y: y + ((FIT_MARGIN.bottom - FIT_MARGIN.top) / 2) * camera.resolution };
 }
 
 /** Returns the camera with which the map opens. */
@@ -53,13 +60,13 @@ export function fitCamera(bounds: Bounds, size: ViewportSize): Camera {
     getFitResolution(bounds, size),
     getResolution(MAX_OVERVIEW_ZOOM_LEVEL),
   );
-  return { x: bounds.x, y: bounds.y, resolution: clampResolution(resolution, size) };
+  return centerBounds(bounds, resolution, size);
 }
 
 /** Fits `bounds`, but zooms in by at least one level, so that repeated calls split any cluster. */
 export function zoomIntoBounds(camera: Camera, bounds: Bounds, size: ViewportSize): Camera {
   const resolution = Math.min(getFitResolution(bounds, size), camera.resolution / 2);
-  return { x: bounds.x, y: bounds.y, resolution: clampResolution(resolution, size) };
+  return centerBounds(bounds, resolution, size);
 }
 
 /** Pans by the least distance that keeps `point` above an open sheet. */

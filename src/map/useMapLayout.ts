@@ -4,7 +4,7 @@ import type { MapViewProps } from '../services/MapView';
 import { useBottomClearance } from '../ui/layout';
 import { MARKER_SIZE } from './clusters';
 
-const ESTIMATED_HEADER_HEIGHT = 140;
+const ESTIMATED_HEADER_HEIGHT = 150;
 
 interface MapLayout extends Pick<MapViewProps, 'viewportSize' | 'padding'> {
   onMapLayout: (event: LayoutChangeEvent) => void;

@@ -14,8 +14,12 @@ export interface MapMarker {
   /** Changes whenever `content` looks different. */
   appearanceKey: string;
   coordinates: Coordinates;
+  /** The fraction of the map's entries that the marker represents, from 0 to 1. */
+  entryShare: number;
   /** The name for screen readers. */
   label: string;
+  /** The name of the place group, for a view that has no tiles to identify the position. */
+  caption: string | null;
   /** A view of fixed size, centred on `coordinates`. */
   content: ReactElement;
   onPress: () => void;
