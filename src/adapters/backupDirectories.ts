@@ -1,23 +1,13 @@
 import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { BackupDirectories } from '../services/BackupDirectories';
-import { createDirectoryTarget } from './directoryTarget';
+import { createDirectoryTarget, getDisplayName } from './directoryTarget';
 
 /** The codes with which pickDirectoryAsync rejects on cancellation, on iOS and on Android. */
 const CANCELLATION_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
-const ANDROID_STORAGE_URI_PREFIX = 'content://com.android.externalstorage.documents/';
 
 function isCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && CANCELLATION_CODES.includes(error.code);
-}
-
-/** `name` is the last segment of the URI, which is an opaque id for Android's cloud providers. */
-function getDisplayName({ uri, name }: Directory): string | null {
-  if (uri.startsWith(ANDROID_STORAGE_URI_PREFIX)) {
-    // A top-level directory has its volume as a prefix: "primary:Documents".
-    return name.slice(name.indexOf(':') + 1) || null;
-  }
-  return Platform.OS === 'ios' ? name : null;
 }
 
 export function createBackupDirectories(): BackupDirectories {

@@ -4,6 +4,17 @@ import type { BackupTarget } from '../services/BackupTarget';
 
 /** FileSharer.deleteTemporaryFiles removes this directory, with the file of an interrupted write. */
 const STAGING_DIRECTORY_NAME = 'Share';
+/** The provider of Android's local storage, whose URIs end in the display name. */
+const ANDROID_STORAGE_URI_PREFIX = 'content://com.android.externalstorage.documents/';
+
+/** `name` is the last segment of the URI, which is an opaque id for Android's cloud providers. */
+export function getDisplayName({ uri, name }: Directory | File): string | null {
+  if (uri.startsWith(ANDROID_STORAGE_URI_PREFIX)) {
+    // A top-level item has its volume as a prefix: "primary:Documents".
+    return name.slice(name.indexOf(':') + 1) || null;
+  }
+  return Platform.OS === 'ios' ? name : null;
+}
 
 function findChild(directory: Directory, name: string): Directory | File | undefined {
   // Android lists an inaccessible directory as empty.
@@ -14,8 +25,8 @@ function findChild(directory: Directory, name: string): Directory | File | undef
   if (children.some((child) => child.name === `.${name}.icloud`)) {
     throw new Error(`"${name}" is an iCloud placeholder that has not been downloaded`);
   }
-  const namedChild = children.find((child) => child.name === name);
-  if (namedChild !== undefined || Platform.OS === 'ios') {
+  const namedChild = children.find((child) => (getDisplayName(child) ?? child.name) === name);
+  if (namedChild !== undefined || children.every((child) => getDisplayName(child) !== null)) {
     return namedChild;
   }
   // A cloud provider's URIs are opaque. info() has the display names in the order of list(), but

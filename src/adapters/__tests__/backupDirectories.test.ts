@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { defineBackupTargetContract } from '../../../test/contracts/backupTargetContract';
 import { createBackupDirectories } from '../backupDirectories';
 import { createDirectoryTarget } from '../directoryTarget';
 import { createFileSharer } from '../fileSharer';
@@ -78,18 +79,7 @@ describe('openTarget', () => {
 describe('createDirectoryTarget', () => {
   const target = createDirectoryTarget(directory);
 
-  it('reads null for a missing file', async () => {
-    expect(await target.read('backup.json')).toBeNull();
-  });
-
-  it('replaces a longer file completely', async () => {
-    await target.write('backup.json', Uint8Array.of(1, 2, 3));
-
-    await target.write('backup.json', Uint8Array.of(4));
-
-    expect(await target.read('backup.json')).toEqual(Uint8Array.of(4));
-    expect(directory.info().files).toEqual(['backup.json']);
-  });
+  defineBackupTargetContract({ test, expect }, () => target);
 
   it('rejects a read of an inaccessible directory', async () => {
     directory.delete();

@@ -27,3 +27,22 @@ it('rejects when the two listings differ in length', async () => {
 
   await expect(target.read('backup.json')).rejects.toThrow('changed while it was listed');
 });
+
+describe.each(['primary%3ADocuments%2F', '1A2B-3C4D%3A'])('on local storage under %s', (prefix) => {
+  function createLocalDirectory() {
+    const treeUri = 'content://com.android.externalstorage.documents/tree/root';
+    const file = new File(`${treeUri}/document/${prefix}backup.json`);
+    jest.spyOn(file, 'bytes').mockResolvedValue(Uint8Array.of(1));
+    return { exists: true, list: () => [file], info: jest.fn() };
+  }
+
+  it.each([
+    ['backup.json', Uint8Array.of(1)],
+    ['backup.previous.json', null],
+  ])('looks %s up without info(), which walks all subdirectories', async (name, expectedBytes) => {
+    const directory = createLocalDirectory();
+
+    expect(await createDirectoryTarget(directory).read(name)).toEqual(expectedBytes);
+    expect(directory.info).not.toHaveBeenCalled();
+  });
+});
