@@ -1,12 +1,13 @@
 import type { ParsedRows } from '../import-export/parsedRows';
 import type { BackupTarget } from '../services/BackupTarget';
-import { runInTimeSlices, type IncrementalTask } from '../utils/incrementalTask';
+import type { IncrementalTask } from '../utils/incrementalTask';
+import { areBytesEqual } from './areBytesEqual';
 import { parseBackupText } from './parseBackupText';
+import { runIncrementalTask } from './runIncrementalTask';
 
 export const CURRENT_FILE_NAME = 'backup.json';
 const PREVIOUS_FILE_NAME = 'backup.previous.json';
 const MARKDOWN_FILE_NAME = 'backup.md';
-const BYTES_PER_STEP = 65_536;
 
 interface BackupFile {
   bytes: Uint8Array;
@@ -23,9 +24,20 @@ export interface StoredBackup {
   retainedBytes: Uint8Array | null;
 }
 
+export interface BackupContent {
+  json: Uint8Array;
+  markdown: Uint8Array;
+}
+
+function* parseBackupBytes(bytes: Uint8Array): IncrementalTask<ParsedRows | null> {
+  const text = new TextDecoder().decode(bytes);
+  yield 0;
+  return yield* parseBackupText(text);
+}
+
 async function readBackupFile(target: BackupTarget, name: string): Promise<BackupFile | null> {
   const bytes = await target.read(name);
-  return bytes && { bytes, rows: await parseBackupText(new TextDecoder().decode(bytes)) };
+  return bytes && { bytes, rows: await runIncrementalTask(parseBackupBytes(bytes)) };
 }
 
 export async function readStoredBackup(target: BackupTarget): Promise<StoredBackup> {
@@ -44,19 +56,6 @@ export async function readStoredBackup(target: BackupTarget): Promise<StoredBack
   };
 }
 
-function* areBytesEqual(first: Uint8Array, second: Uint8Array): IncrementalTask<boolean> {
-  for (let startIndex = 0; startIndex < first.length; startIndex += BYTES_PER_STEP) {
-    yield startIndex / first.length;
-    const endIndex = Math.min(startIndex + BYTES_PER_STEP, first.length);
-    for (let index = startIndex; index < endIndex; index++) {
-      if (first[index] !== second[index]) {
-        return false;
-      }
-    }
-  }
-  return first.length === second.length;
-}
-
 async function writeVerifiedFile(
   target: BackupTarget,
   name: string,
@@ -64,7 +63,7 @@ async function writeVerifiedFile(
 ): Promise<void> {
   await target.write(name, bytes);
   const storedBytes = await target.read(name);
-  if (storedBytes === null || !(await runInTimeSlices(areBytesEqual(bytes, storedBytes)))) {
+  if (storedBytes === null || !(await runIncrementalTask(areBytesEqual(bytes, storedBytes)))) {
     throw new Error(`"${name}" differs from the ${bytes.length} bytes that were written`);
   }
 }
@@ -73,12 +72,11 @@ async function writeVerifiedFile(
 export async function writeBackupFiles(
   target: BackupTarget,
   { retainedBytes }: StoredBackup,
-  texts: { json: string; markdown: string },
+  { json, markdown }: BackupContent,
 ): Promise<void> {
-  const encoder = new TextEncoder();
   if (retainedBytes !== null) {
     await writeVerifiedFile(target, PREVIOUS_FILE_NAME, retainedBytes);
   }
-  await writeVerifiedFile(target, CURRENT_FILE_NAME, encoder.encode(texts.json));
-  await target.write(MARKDOWN_FILE_NAME, encoder.encode(texts.markdown));
+  await writeVerifiedFile(target, CURRENT_FILE_NAME, json);
+  await target.write(MARKDOWN_FILE_NAME, markdown);
 }

@@ -5,6 +5,7 @@ import { selectEntriesInRange } from '../entries/sortedEntries';
 import type { Formatters } from '../i18n/createFormatters';
 import { buildMarkdownEntryTable } from '../report/buildMarkdownEntryTable';
 import type { IncrementalTask } from '../utils/incrementalTask';
+import { memoize } from '../utils/memoize';
 
 export interface MarkdownLocale {
   t: TFunction;
@@ -18,6 +19,13 @@ export function* buildBackupMarkdown(
   { t, formatters }: MarkdownLocale,
 ): IncrementalTask<string> {
   const count = sortedEntries.length;
+  // Intl calls are slow on a phone, and all months share the same 1,440 times of day.
+  const formatWallClockTime = memoize(formatters.formatWallClockTime);
+  const tableOptions = {
+    t,
+    formatters: { ...formatters, formatWallClockTime },
+    includesNotes: true,
+  };
   const blocks = [
     `# ${t('backup.markdown.title')}`,
     t('backup.markdown.summary', { count, time: formatters.formatDateTime(now) }),
@@ -29,7 +37,7 @@ export function* buildBackupMarkdown(
     const monthEntries = selectEntriesInRange(sortedEntries, getMonthRange(startAt));
     blocks.push(
       `## ${formatters.formatMonthYear(startAt)}`,
-      buildMarkdownEntryTable(monthEntries, { t, formatters, includesNotes: true }),
+      buildMarkdownEntryTable(monthEntries, tableOptions),
     );
     index += monthEntries.length;
   }

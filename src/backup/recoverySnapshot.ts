@@ -8,6 +8,7 @@ import type { LogState } from '../storage/PartitionIndex';
 import type { BackupState, BackupStateStore } from './backupState';
 import { computeFingerprint } from './computeFingerprint';
 import { parseBackupText } from './parseBackupText';
+import { runIncrementalTask } from './runIncrementalTask';
 
 export interface SnapshotContext {
   entryStore: EntryStore;
@@ -62,7 +63,8 @@ export async function findRecoverableEntries({
   const months = (await recoveryStore.listMonths()).filter((month) => !snapshotFingerprints[month]);
   const entryLists: Entry[][] = [];
   for (const month of months.sort()) {
-    const rows = await parseBackupText(await recoveryStore.readMonth(month));
+    const text = await recoveryStore.readMonth(month);
+    const rows = await runIncrementalTask(parseBackupText(text));
     entryLists.push(rows?.entries ?? []);
   }
   return entryLists.flat().filter(({ id }) => entryStore.findEntryOrTombstone(id) === undefined);

@@ -2,11 +2,17 @@ import type { Entry } from '../entries/entry';
 import { buildJsonExport } from '../import-export/jsonExport';
 import type { BackupTarget } from '../services/BackupTarget';
 import type { Stores } from '../storage/openStores';
-import { runInTimeSlices } from '../utils/incrementalTask';
-import { readStoredBackup, writeBackupFiles, type StoredBackup } from './backupFiles';
+import type { IncrementalTask } from '../utils/incrementalTask';
+import {
+  readStoredBackup,
+  writeBackupFiles,
+  type BackupContent,
+  type StoredBackup,
+} from './backupFiles';
 import type { BackupStateStore } from './backupState';
 import { buildBackupMarkdown, type MarkdownLocale } from './buildBackupMarkdown';
 import { computeFingerprint } from './computeFingerprint';
+import { runIncrementalTask } from './runIncrementalTask';
 
 /** The number of entries that a backup may drop, unasked, from a target that this log last wrote. */
 const MAX_DROPPED_ENTRY_COUNT = 10;
@@ -19,7 +25,7 @@ export interface IdentifiedTarget {
 /** The reason why writing could destroy the only copy of some entries. */
 export interface BackupConflict {
   status: 'conflict';
-  /** The number of the backup's valid entries that the log lacks. */
+  /** The number of the backup's valid entries that the log lacks or holds an older copy of. */
   missingCount: number;
 }
 
@@ -36,13 +42,27 @@ function findConflict(
   entries: readonly Entry[],
   isKnownTarget: boolean,
 ): BackupConflict | null {
-  const ids = new Set(entries.map(({ id }) => id));
-  const missingCount = rows?.entries.filter(({ id }) => !ids.has(id)).length ?? 0;
+  const updateTimesById = new Map(entries.map(({ id, updatedAt }) => [id, updatedAt]));
+  const missingCount = (rows?.entries ?? []).filter(
+    ({ id, updatedAt }) => updatedAt > (updateTimesById.get(id) ?? -Infinity),
+  ).length;
   const droppedCount = missingCount + (rows?.skippedRows.length ?? 0);
   const maxDroppedCount = isKnownTarget && entries.length > 0 ? MAX_DROPPED_ENTRY_COUNT : 0;
   return isUnreadable || droppedCount > maxDroppedCount
     ? { status: 'conflict', missingCount }
     : null;
+}
+
+function* buildBackupContent(
+  sortedEntries: readonly Entry[],
+  now: number,
+  locale: MarkdownLocale,
+): IncrementalTask<BackupContent> {
+  const markdown = yield* buildBackupMarkdown(sortedEntries, now, locale);
+  const json = buildJsonExport(sortedEntries, now);
+  yield 1;
+  const encoder = new TextEncoder();
+  return { json: encoder.encode(json), markdown: encoder.encode(markdown) };
 }
 
 /** Writes the log to `target` unless there is a conflict. A rejection leaves lastBackupAt unchanged. */
@@ -59,9 +79,8 @@ export async function runBackup(
     return conflict;
   }
   const now = Date.now();
-  const json = buildJsonExport(entries, now);
-  const markdown = await runInTimeSlices(buildBackupMarkdown(entries, now, locale));
-  await writeBackupFiles(target, storedBackup, { json, markdown });
+  const content = await runIncrementalTask(buildBackupContent(entries, now, locale));
+  await writeBackupFiles(target, storedBackup, content);
   const lastBackup = { targetId: id, fingerprint: computeFingerprint(entries) };
   await stateStore.updateState((state) => ({ ...state, lastBackup }));
   await settingsStore.updateSettings({ lastBackupAt: now });

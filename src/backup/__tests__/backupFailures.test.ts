@@ -68,6 +68,23 @@ it.each(['backup', 'settings'])('loses no entry when the write of key %s fails',
   await expectLosslessFailure(app);
 });
 
+it.each(['backup.previous.json', 'backup.json'])(
+  'loses no entry when the target fails after the write of %s',
+  async (fileName) => {
+    const app = await setUpDueBackup();
+    const { write } = app.target;
+
+    app.target.write = async (name, bytes) => {
+      await write(name, bytes);
+      if (name === fileName) {
+        jest.spyOn(app.target, 'read').mockRejectedValueOnce(new Error('Injected failure'));
+      }
+    };
+
+    await expectLosslessFailure(app);
+  },
+);
+
 it('writes nothing when the existing backup cannot be fetched', async () => {
   const app = await setUpDueBackup();
   const write = jest.spyOn(app.target, 'write');

@@ -1,5 +1,10 @@
+import { AppState } from 'react-native';
 import { createFakeBackupTarget } from '../../../dev/fakes/FakeBackupTarget';
 import { buildEntries, buildEntry, parseLocalTime } from '../../../test/buildEntry';
+import {
+  connectToServer,
+  createInMemoryWebDavServer,
+} from '../../../test/sync/inMemoryWebDavServer';
 import { buildJsonExport } from '../../import-export/jsonExport';
 import { DAY_MS } from '../../utils/timeUnits';
 import { readFileText, storeBackup, storeFileText } from './backupTestActions';
@@ -66,6 +71,38 @@ it.each([
   await app.entryStore.deleteEntries(listIds(app.entries.slice(0, deletedCount)));
 
   expect((await app.writeBackup()).status).toBe(expectedStatus);
+});
+
+it('reports a conflict on first use when the backup has a newer edit of an entry', async () => {
+  const entry = buildEntry();
+  const app = await setUpController([entry]);
+
+  storeBackup(app.target, [{ ...entry, note: 'edited', updatedAt: entry.updatedAt + 1 }]);
+
+  expect(await app.writeBackup()).toEqual({ status: 'conflict', missingCount: 1 });
+});
+
+it('backs up and restores through the WebDAV adapter', async () => {
+  const entries = buildEntries({ count: 3, note: 'größe 便 😀' });
+  const { backupTarget } = connectToServer(createInMemoryWebDavServer().fetch);
+  const app = await setUpController(entries, backupTarget);
+  await app.writeBackup();
+
+  expect(await app.writeBackup()).toEqual({ status: 'completed' });
+  expect((await app.controller.readBackup(backupTarget)).rows.entries).toEqual(entries);
+});
+
+it('waits for no timer in the background, however long the work takes', async () => {
+  const app = await setUpCompletedBackup(3);
+  AppState.currentState = 'background';
+  let now = Date.now();
+  const getNow = jest.spyOn(Date, 'now').mockImplementation(() => (now += 1000));
+  const startTimer = jest.spyOn(globalThis, 'setTimeout');
+
+  const outcome = await app.writeBackup().finally(() => getNow.mockRestore());
+
+  expect(outcome).toEqual({ status: 'completed' });
+  expect(startTimer).not.toHaveBeenCalled();
 });
 
 it('treats another target id as a first use', async () => {
