@@ -6,6 +6,7 @@ const DIRECTORY: BackupDirectory = { uri: 'file:///CloudDrive/Privy/', name: 'Pr
 
 interface PickerState {
   hasAccess: boolean;
+  isAccessPersistent: boolean;
   cancelsPicker: boolean;
 }
 
@@ -17,11 +18,17 @@ export interface FakeBackupDirectories extends BackupDirectories {
 
 export function createFakeBackupDirectories(): FakeBackupDirectories {
   const target = createFakeBackupTarget();
-  const store = createStore<PickerState>(() => ({ hasAccess: false, cancelsPicker: false }));
+  const store = createStore<PickerState>(() => ({
+    hasAccess: false,
+    isAccessPersistent: true,
+    cancelsPicker: false,
+  }));
   return {
     target,
     store,
-    isAccessPersistent: true,
+    get isAccessPersistent() {
+      return store.getState().isAccessPersistent;
+    },
     async pickDirectory() {
       if (store.getState().cancelsPicker) {
         return null;

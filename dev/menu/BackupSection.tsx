@@ -20,7 +20,7 @@ function buildOldExport(): string {
 export function BackupSection({ fakes }: { fakes: FakeServices }): ReactNode {
   const { target, store: pickerStore } = fakes.backupDirectories;
   const { isFailing } = useStore(target.store);
-  const { hasAccess, cancelsPicker } = useStore(pickerStore);
+  const { hasAccess, isAccessPersistent, cancelsPicker } = useStore(pickerStore);
   const [description, setDescription] = useState(describeFiles);
 
   function describeFiles(): string {
@@ -55,6 +55,12 @@ export function BackupSection({ fakes }: { fakes: FakeServices }): ReactNode {
           label="Folder access"
           isSelected={hasAccess}
           onPress={() => pickerStore.setState({ hasAccess: !hasAccess })}
+        />
+        <Chip
+          role="checkbox"
+          label="Access persists"
+          isSelected={isAccessPersistent}
+          onPress={() => pickerStore.setState({ isAccessPersistent: !isAccessPersistent })}
         />
         <Chip
           role="checkbox"

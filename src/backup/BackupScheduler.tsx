@@ -14,13 +14,13 @@ import { useBackupController } from './useBackupController';
 import { useCreateBackupRequest } from './useCreateBackupRequest';
 import { useStorageDamage } from './useStorageDamage';
 
-/** Longer than an Undo toast lasts, so that an undone change is never written. */
+/** Keeps the jobs out of the launch, and joins a change with its Undo or a correction. */
 export const DEBOUNCE_MS = 10 * SECOND_MS;
 
 /** Updates the snapshot and the backup once the log has stopped changing, or the app is left. */
 export function BackupScheduler(): null {
   const { t } = useTranslation();
-  const { networkMonitor } = useServices();
+  const { backupDirectories, networkMonitor } = useServices();
   const { entryStore, settingsStore } = useStores();
   const controller = useBackupController();
   const createRequest = useCreateBackupRequest();
@@ -28,15 +28,28 @@ export function BackupScheduler(): null {
   const serverId = useSyncAccess().serverBackup?.id;
   const isPaused = useStorageDamage() !== null;
 
-  function createDueRequest(): BackupRequest | null {
+  function isBackupDue(): boolean {
     const { destination, lastBackup } = controller.stateStore.getState();
-    const isOffline = destination?.kind === 'server' && !networkMonitor.isOnline();
-    const request = settingsStore.getState().backupOn && !isOffline ? createRequest() : null;
-    const isCurrent =
-      lastBackup?.targetId === request?.id &&
-      lastBackup?.fingerprint === computeFingerprint(entryStore.getState().entries);
-    // A failed run may have damaged backup.json even though the log is unchanged.
-    return isCurrent && controller.statusStore.getState().lastOutcome !== 'failed' ? null : request;
+    const targetId = destination?.kind === 'directory' ? destination.uri : serverId;
+    return (
+      // A failed run may have damaged backup.json even though the log is unchanged.
+      controller.statusStore.getState().lastOutcome === 'failed' ||
+      lastBackup?.targetId !== targetId ||
+      lastBackup?.fingerprint !== computeFingerprint(entryStore.getState().entries)
+    );
+  }
+
+  function createDueRequest(): BackupRequest | null {
+    const kind = controller.stateStore.getState().destination?.kind;
+    const isOffline = kind === 'server' && !networkMonitor.isOnline();
+    if (!settingsStore.getState().backupOn || isOffline || !isBackupDue()) {
+      return null;
+    }
+    const request = createRequest();
+    if (request === null && kind === 'directory' && backupDirectories.isAccessPersistent) {
+      throw new Error('The backup directory was deleted, or access to it was revoked');
+    }
+    return request;
   }
 
   const runJobs = useEffectEvent(async () => {

@@ -1,6 +1,5 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Folder from 'lucide-react-native/icons/folder';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import { ListSection } from '../ui/ListSection';
 import { SwitchRow } from '../ui/SwitchRow';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { useBusyAction } from '../ui/useBusyAction';
-import { useBackupNowStatus, useDestinationLabel, useSwitchStatus } from './rowStatuses';
+import { useBackupNowStatus, useDestinationStatus, useSwitchStatus } from './rowStatuses';
 import { useDestinationPicker } from './useDestinationPicker';
 import { useManualBackup } from './useManualBackup';
 import { useRestoreBackup } from './useRestoreBackup';
@@ -20,7 +19,7 @@ export function BackupSection(): ReactNode {
   const { settingsStore } = useStores();
   const isOn = useSetting('backupOn');
   const switchStatus = useSwitchStatus();
-  const destinationLabel = useDestinationLabel();
+  const destinationStatus = useDestinationStatus();
   const backupNowStatus = useBackupNowStatus();
   const { chooseDestination, requestTarget } = useDestinationPicker();
   const [runBackup, isBackingUp] = useBusyAction(useManualBackup(), t('backup.outcomes.failed'));
@@ -48,14 +47,13 @@ export function BackupSection(): ReactNode {
       <SwitchRow
         icon={Cloud}
         title={t('backup.switch.title')}
-        status={switchStatus}
+        {...switchStatus}
         isOn={isOn}
         onChange={setBackupOn}
       />
       <ListRow
-        icon={Folder}
         title={t('backup.destination.title')}
-        status={destinationLabel}
+        {...destinationStatus}
         onPress={changeDestination}
       />
       <ListRow

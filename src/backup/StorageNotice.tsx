@@ -25,6 +25,7 @@ function DamageNotice({ damage }: { damage: StorageDamage }): ReactNode {
   const showDialog = useShowDialog();
   const presentToast = usePresentToast();
   const count = damage.recoverableEntries.length;
+  const canRetry = damage.unreadableMonths.length > 0;
 
   const [restoreSnapshot, isRestoring] = useBusyAction(async () => {
     if (await restoreRows({ entries: [...damage.recoverableEntries], skippedRows: [] })) {
@@ -56,13 +57,13 @@ function DamageNotice({ damage }: { damage: StorageDamage }): ReactNode {
       <View style={styles.actions}>
         {count > 0 && (
           <Button
-            label={t('backup.damage.restore', { count })}
+            label={t('backup.restore.action', { count })}
             isBusy={isRestoring}
             onPress={restoreSnapshot}
-            style={styles.mainAction}
+            style={canRetry ? styles.fullWidthAction : styles.action}
           />
         )}
-        {damage.unreadableMonths.length > 0 && (
+        {canRetry && (
           <Button
             variant={count > 0 ? 'text' : 'primary'}
             label={t('common.retry')}
@@ -91,6 +92,6 @@ export function StorageNotice(): ReactNode {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  mainAction: { width: '100%' },
+  fullWidthAction: { width: '100%' },
   action: { flexGrow: 1, maxWidth: '100%' },
 });

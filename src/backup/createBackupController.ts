@@ -162,7 +162,6 @@ export function createBackupController(
 
     runErasure: (eraseData) =>
       enqueueTask(async () => {
-        // A removal, unlike a write, also succeeds when the disk is full.
         await keyValueStore.removeItem(BACKUP_STATE_KEY);
         await stateStore.loadState();
         await eraseData();

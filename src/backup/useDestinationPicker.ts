@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import Folder from 'lucide-react-native/icons/folder';
 import Server from 'lucide-react-native/icons/server';
 import { useTranslation } from 'react-i18next';
 import type { BackupTarget } from '../services/BackupTarget';
 import { useServices } from '../services/useServices';
-import { useSyncAccess } from '../sync/useSyncAccess';
 import { useShowDialog } from '../ui/DialogProvider';
 import { useBackupController } from './useBackupController';
 import { useCreateBackupRequest } from './useCreateBackupRequest';
+import { useGetServerBackup, useOpenServerSetup } from './useServerBackup';
 
 interface DestinationPicker {
   /** Asks for a directory or the server. Resolves to false if the destination was not set. */
@@ -19,7 +18,8 @@ interface DestinationPicker {
 export function useDestinationPicker(): DestinationPicker {
   const { t } = useTranslation();
   const { backupDirectories } = useServices();
-  const { serverBackup } = useSyncAccess();
+  const getServerBackup = useGetServerBackup();
+  const openServerSetup = useOpenServerSetup();
   const controller = useBackupController();
   const createRequest = useCreateBackupRequest();
   const showDialog = useShowDialog();
@@ -38,8 +38,10 @@ export function useDestinationPicker(): DestinationPicker {
   }
 
   async function chooseServer(): Promise<boolean> {
-    if (serverBackup === null) {
-      router.navigate('/server');
+    if (getServerBackup() === null) {
+      await openServerSetup();
+    }
+    if (getServerBackup() === null) {
       return false;
     }
     await controller.setDestination({ kind: 'server' });
@@ -47,7 +49,7 @@ export function useDestinationPicker(): DestinationPicker {
   }
 
   async function chooseDestination(): Promise<boolean> {
-    const serverLabel = t(`backup.destination.${serverBackup ? 'useServer' : 'setUpServer'}`);
+    const serverLabel = t(`backup.destination.${getServerBackup() ? 'useServer' : 'setUpServer'}`);
     const actionId = await showDialog({
       title: t('backup.destination.title'),
       message: t('backup.destination.message'),

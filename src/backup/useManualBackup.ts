@@ -38,7 +38,10 @@ export function useManualBackup(): () => Promise<void> {
     return showDialog({
       title: t('backup.conflict.title'),
       message: t('backup.conflict.message', { count: missingCount }),
-      actions: [{ id: 'restore', label: t('backup.restore.title') }, replaceAction],
+      actions: [
+        { id: 'restore', label: t('backup.restore.action', { count: missingCount }) },
+        replaceAction,
+      ],
     });
   }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildEntries } from '../../../test/buildEntry';
-import { renderApp, restartApp } from '../../../test/renderApp';
+import { readStoredEntries, renderApp, restartApp } from '../../../test/renderApp';
 import { pressButton, pressControl, setAppState, suspendApp } from '../../../test/userActions';
 import { HOUR_MS } from '../../utils/timeUnits';
 import { addEntry, countBackupEntries, enableBackup, runScheduledJobs } from './backupTestActions';
@@ -90,9 +90,34 @@ it('retries a failed backup after the app returns to the foreground', async () =
   expect(countBackupEntries(target)).toBe(4);
 });
 
+it('reports a failure when persistent access has been revoked', async () => {
+  const { services } = await launchWithBackup();
+  services.backupDirectories.store.setState({ hasAccess: false });
+
+  await addEntry();
+  await runScheduledJobs();
+
+  expect(screen.getByText('Backup failed')).toBeOnTheScreen();
+});
+
+it.each([
+  ['backup', ({ backupDirectories }) => jest.spyOn(backupDirectories.target, 'write')],
+  ['snapshot', ({ recoveryStore }) => jest.spyOn(recoveryStore, 'writeMonth')],
+])('saves an entry while a %s write never completes', async (_name, spyOnWrite) => {
+  const { services } = await launchWithBackup();
+  const write = spyOnWrite(services).mockReturnValue(new Promise(() => {}));
+  await addEntry();
+  await runScheduledJobs();
+  expect(write).toHaveBeenCalled();
+
+  await addEntry();
+
+  expect(await readStoredEntries(services)).toHaveLength(5);
+});
+
 it('shows a due backup after access has ended, and Backup now opens the picker again', async () => {
   const { services, target } = await launchWithBackup();
-  services.backupDirectories.store.setState({ hasAccess: false });
+  services.backupDirectories.store.setState({ hasAccess: false, isAccessPersistent: false });
   await addEntry();
   await runScheduledJobs();
   await pressControl('tab', 'Settings');

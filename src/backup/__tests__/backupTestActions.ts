@@ -1,5 +1,6 @@
+import { TEST_LOGIN } from '../../../dev/fakes/testLogin';
 import { TEST_NOW } from '../../../test/buildEntry';
-import { advanceClock, pressButton, pressControl } from '../../../test/userActions';
+import { advanceClock, enterText, pressButton, pressControl } from '../../../test/userActions';
 import { buildJsonExport } from '../../import-export/jsonExport';
 import { DEBOUNCE_MS } from '../BackupScheduler';
 
@@ -23,6 +24,13 @@ export async function enableBackup(destinationLabel = 'Choose a folder') {
   await pressControl('tab', 'Settings');
   await pressControl('switch', /^Cloud-drive backup/);
   await pressButton(destinationLabel);
+}
+
+export async function connectServer() {
+  await enterText('WebDAV address', TEST_LOGIN.address);
+  await enterText('User name', TEST_LOGIN.userName);
+  await enterText('Password', TEST_LOGIN.password);
+  await pressButton('Connect');
 }
 
 export async function addEntry() {
