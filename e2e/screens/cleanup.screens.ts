@@ -25,6 +25,18 @@ defineScreenshot('cleanup-duplicates', {
   },
 });
 defineScreenshot('cleanup-range', { url: '/cleanup/range', prepare: selectRange });
+defineScreenshot('cleanup-range-confirmation', {
+  url: '/cleanup/range',
+  sample: 'heavy',
+  async prepare(page, t) {
+    await clickControl(page, 'radio', t('cleanup.range.presets.all'));
+    await clickButton(page, t('cleanup.range.delete', { count: 10_000 }));
+  },
+});
+defineScreenshot('cleanup-range-no-match', {
+  url: '/cleanup/range',
+  prepare: (page, t) => page.getByLabel(t('cleanup.range.to'), { exact: true }).fill('2020-01-01'),
+});
 defineScreenshot('cleanup-range-empty', { url: '/cleanup/range', sample: 'empty' });
 defineScreenshot('cleanup-everything', {
   url: '/cleanup/everything',

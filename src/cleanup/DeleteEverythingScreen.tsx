@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEntries } from '../storage/useEntries';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
 import { ListSection } from '../ui/ListSection';
 import { RowContent } from '../ui/RowContent';
 import { Screen } from '../ui/Screen';
@@ -60,6 +62,13 @@ export function DeleteEverythingScreen(): ReactNode {
             title={t('cleanup.everything.keptTitle')}
             status={t('cleanup.everything.keptItems')}
           />
+          {entryCount > 0 && (
+            <ListRow
+              icon={Upload}
+              title={t('cleanup.everything.exportFirst')}
+              onPress={() => router.navigate('/export')}
+            />
+          )}
         </ListSection>
         <Card>
           <Text variant="cardTitle">{t('cleanup.everything.warning')}</Text>

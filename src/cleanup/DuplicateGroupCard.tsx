@@ -1,5 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,22 +37,19 @@ export function DuplicateGroupCard({
       onPress={onPress}
       style={styles.container}
     >
-      <Card label={dateTime}>
-        <EntrySummaryView entry={original} summary={summary} />
-        <View style={styles.choice}>
-          <Text
-            variant="control"
-            color={isSelected ? 'text' : 'secondaryText'}
-            style={styles.choiceLabel}
-          >
-            {choiceLabel}
-          </Text>
-          <Icon
-            icon={isSelected ? SquareCheck : Square}
-            color={isSelected ? 'primary' : 'controlOutline'}
-            size={26}
-          />
+      <Card>
+        <View style={styles.header}>
+          <View style={styles.texts}>
+            <Text variant="bodyStrong">{dateTime}</Text>
+            <Text variant="caption" color={isSelected ? 'danger' : 'secondaryText'}>
+              {isSelected ? choiceLabel : t('cleanup.duplicates.keepAll')}
+            </Text>
+          </View>
+          <View style={[styles.checkbox, isSelected && styles.checkedBox]}>
+            {isSelected && <Icon icon={Check} color="onPrimary" size={18} />}
+          </View>
         </View>
+        <EntrySummaryView entry={original} summary={summary} />
       </Card>
     </Touchable>
   );
@@ -61,13 +57,23 @@ export function DuplicateGroupCard({
 
 const useStyles = createThemedStyles((colors) => ({
   container: { marginBottom: SPACING.md },
-  choice: {
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
+    paddingBottom: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
   },
-  choiceLabel: { flex: 1 },
+  texts: { flex: 1 },
+  checkbox: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 9,
+    borderWidth: 2,
+    borderColor: colors.controlOutline,
+  },
+  checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useEntries } from '../storage/useEntries';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { useContentPadding } from '../ui/layout';
-import { navigateBack } from '../ui/navigateBack';
 import { Screen } from '../ui/Screen';
-import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
 import { SPACING } from '../ui/tokens';
 import { DuplicateGroupCard } from './DuplicateGroupCard';
 import { findDuplicateGroups } from './findDuplicateGroups';
+import { HeroCount } from './HeroCount';
+import { NothingToDeleteScreen } from './NothingToDeleteScreen';
 import { useBulkDeletion } from './useBulkDeletion';
 
 export function DuplicatesScreen(): ReactNode {
@@ -26,6 +25,8 @@ export function DuplicatesScreen(): ReactNode {
   const selectedEntries = groups
     .filter(({ original }) => !deselectedIds.includes(original.id))
     .flatMap(({ duplicates }) => duplicates);
+  const count = selectedEntries.length;
+  const foundCount = groups.reduce((sum, { duplicates }) => sum + duplicates.length, 0);
 
   function toggleGroup(originalId: string): void {
     setDeselectedIds((ids) =>
@@ -35,17 +36,12 @@ export function DuplicatesScreen(): ReactNode {
 
   if (groups.length === 0) {
     return (
-      <Screen title={t('cleanup.duplicates.title')}>
-        <ScrollContent>
-          <EmptyState
-            illustration="search"
-            title={t('cleanup.duplicates.emptyTitle')}
-            message={t('cleanup.duplicates.emptyMessage')}
-          >
-            <Button variant="secondary" label={t('common.done')} onPress={navigateBack} />
-          </EmptyState>
-        </ScrollContent>
-      </Screen>
+      <NothingToDeleteScreen
+        screenTitle={t('cleanup.duplicates.title')}
+        illustration="search"
+        title={t('cleanup.duplicates.emptyTitle')}
+        message={t('cleanup.duplicates.emptyMessage')}
+      />
     );
   }
   return (
@@ -55,8 +51,8 @@ export function DuplicatesScreen(): ReactNode {
         <Button
           variant="danger"
           icon={Trash}
-          label={t('cleanup.duplicates.delete', { count: selectedEntries.length })}
-          isDisabled={selectedEntries.length === 0}
+          label={count > 0 ? t('cleanup.duplicates.delete', { count }) : t('common.delete')}
+          isDisabled={count === 0}
           isBusy={isDeleting}
           onPress={() => deleteEntries(selectedEntries, t('cleanup.duplicates.confirmation'))}
         />
@@ -68,9 +64,15 @@ export function DuplicatesScreen(): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentPadding}
         ListHeaderComponent={
-          <Text color="secondaryText" style={styles.introduction}>
-            {t('cleanup.duplicates.introduction')}
-          </Text>
+          <>
+            <HeroCount
+              count={foundCount}
+              caption={t('cleanup.duplicates.countUnit', { count: foundCount })}
+            />
+            <Text color="secondaryText" style={styles.introduction}>
+              {t('cleanup.duplicates.introduction')}
+            </Text>
+          </>
         }
         renderItem={({ item }) => (
           <DuplicateGroupCard

@@ -5,7 +5,8 @@ import { useSyncAccess } from '../sync/useSyncAccess';
 
 /**
  * Returns a function that resets this device to a fresh install. The log is erased last, so after an
- * interruption neither sync nor the snapshot can return entries, and no backup of a partial log runs.
+ * interruption neither sync nor the snapshot can return entries, and neither the backup nor Health
+ * follows the partial log.
  */
 export function useEraseDevice(): () => Promise<void> {
   const { fileSharer, recoveryStore } = useServices();
@@ -15,6 +16,7 @@ export function useEraseDevice(): () => Promise<void> {
 
   return () =>
     backupController.runErasure(async () => {
+      await stores.settingsStore.updateSettings({ backupOn: false, healthOn: false });
       await forgetAccount();
       await recoveryStore.deleteSnapshot();
       await fileSharer.deleteTemporaryFiles();

@@ -1,20 +1,33 @@
 import { screen } from '@testing-library/react-native';
 import { buildEntries } from '../../../test/buildEntry';
-import { readStoredEntries, renderApp, restartApp } from '../../../test/renderApp';
+import {
+  createSeededServices,
+  readStoredEntries,
+  renderApp,
+  restartApp,
+} from '../../../test/renderApp';
 import { enterText, flushUpdates, pressButton, pressControl } from '../../../test/userActions';
 import {
   addEntry,
+  connectServer,
   countBackupEntries,
   enableBackup,
   runScheduledJobs,
 } from '../../backup/__tests__/backupTestActions';
+import { CREDENTIALS_KEY } from '../../sync/accountStore';
 import { DAY_MS } from '../../utils/timeUnits';
 
 /** One entry in each of January, February and March. */
-const entries = buildEntries({ count: 3, intervalMs: 30 * DAY_MS });
+const entries = buildEntries({ count: 3, intervalMs: 30 * DAY_MS, bloating: 'some' });
+
+function launchWithHealth() {
+  const services = createSeededServices({ entries, settings: { healthOn: true } });
+  services.healthStore.store.setState({ access: 'granted' });
+  return renderApp({ services });
+}
 
 async function launchWithBackup() {
-  const services = await renderApp({ entries });
+  const services = await launchWithHealth();
   await enableBackup();
   await runScheduledJobs();
   return services;
@@ -47,6 +60,35 @@ it('returns the device to a fresh install and leaves the backup alone', async ()
   expect(await services.recoveryStore.listMonths()).toEqual([]);
   expect(services.fileSharer.store.getState().sharedFile).toBeNull();
   expect(countBackupEntries(services.backupDirectories.target)).toBe(3);
+});
+
+it('removes the server account and password, and leaves the server and Health alone', async () => {
+  const services = await launchWithHealth();
+  const { syncStore, backupTarget } = services.remoteConnector;
+  await enableBackup('Set up a server');
+  await connectServer();
+  await pressControl('switch', /^Sync your devices/);
+  await runScheduledJobs();
+  expect(services.secureStore.values.has(CREDENTIALS_KEY)).toBe(true);
+
+  await deleteEverything();
+  await runScheduledJobs();
+  expect(services.secureStore.values.has(CREDENTIALS_KEY)).toBe(false);
+  await restartApp(services);
+  await runScheduledJobs();
+
+  expect([...services.keyValueStore.values.keys()]).toEqual(['schemaVersion']);
+  expect(syncStore.listRows().map(({ deletedAt }) => deletedAt)).toEqual([null, null, null]);
+  expect(countBackupEntries(backupTarget)).toBe(3);
+  expect(services.healthStore.store.getState().samples).toHaveLength(3);
+});
+
+it('offers an export first', async () => {
+  await renderApp({ url: '/cleanup/everything', entries });
+
+  await pressButton('Export a copy first');
+
+  expect(screen.getByRole('button', { name: /JSON/ })).toBeOnTheScreen();
 });
 
 it('treats the same directory as a first use afterwards', async () => {
@@ -90,7 +132,7 @@ it('waits for a snapshot write in flight', async () => {
   expect(countBackupEntries(services.backupDirectories.target)).toBe(4);
 });
 
-it('neither offers nor backs up the partial log after an interruption', async () => {
+it('offers no recovery and changes neither the backup nor Health after an interruption', async () => {
   const services = await launchWithBackup();
   services.keyValueStore.shouldFailWrite = (key) => key === 'entries/2026-03';
   await deleteEverything();
@@ -101,5 +143,6 @@ it('neither offers nor backs up the partial log after an interruption', async ()
 
   expect(await readStoredEntries(services)).toHaveLength(1);
   expect(screen.queryByRole('button', { name: /^Restore \d/ })).toBeNull();
+  expect(services.healthStore.store.getState().samples).toHaveLength(3);
   expect(countBackupEntries(services.backupDirectories.target)).toBe(3);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildEntry, parseLocalTime } from '../../../test/buildEntry';
 import { readStoredEntries, renderApp } from '../../../test/renderApp';
-import { enterText, pressButton } from '../../../test/userActions';
+import { enterText, pressButton, pressControl } from '../../../test/userActions';
 
 // 8 March 2026 has 23 hours in America/New_York.
 const entries = [
@@ -28,10 +28,30 @@ it('shows the count, then deletes whole local days including both boundaries', a
   expect(screen.getByText('2 entries deleted')).toBeOnTheScreen();
 });
 
+it('selects the whole log with All, and restores it on Undo', async () => {
+  const services = await renderApp({ url: '/cleanup/range', entries });
+  await pressControl('radio', 'All');
+  await pressButton('Delete 4 entries');
+  await pressButton('Delete');
+  expect(screen.getByRole('heading', { name: 'Nothing to delete' })).toBeOnTheScreen();
+
+  await pressButton('Undo');
+
+  expect(await readStoredEntries(services)).toHaveLength(4);
+});
+
+it('counts today as the last of "7 days"', async () => {
+  await renderApp({ url: '/cleanup/range', entries });
+
+  await pressControl('radio', '7 days');
+
+  expect(screen.getByLabelText('From')).toHaveDisplayValue('2026-03-12');
+});
+
 it('disables the button for a range without entries', async () => {
   await selectRange('2026-03-10', '2026-03-12');
 
-  expect(screen.getByRole('button', { name: 'Delete 0 entries' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
 });
 
 it.each([
