@@ -69,8 +69,8 @@ export function ColorCard({ period }: { period: Period }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: { flexDirection: 'row', gap: SPACING.sm },
-  headline: { flex: 1, gap: SPACING.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  headline: { flexGrow: 1, flexShrink: 1, gap: SPACING.md },
   tile: {
     flexGrow: 1,
     flexShrink: 1,

@@ -5,8 +5,8 @@ import { countGroupEntries, type Breakdown } from '../statistics/breakdown';
 import { buildStickerLayers } from '../stickers/stickerLayers';
 import { LIGHT_COLORS } from '../ui/tokens';
 
-const SIZE = 96;
-const RING_WIDTH = 17;
+const SIZE = 84;
+const RING_WIDTH = 15;
 const BORDER_WIDTH = 2.5;
 const CENTER = SIZE / 2;
 const RADIUS = CENTER - RING_WIDTH / 2 - BORDER_WIDTH;

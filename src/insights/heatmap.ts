@@ -33,7 +33,7 @@ export interface HeatmapSection {
   monthLabels: { column: number; timestamp: number }[];
 }
 
-export interface Heatmap {
+interface Heatmap {
   days: DayGroup[];
   /** The number of entries that each level spans. */
   levelStep: number;

@@ -30,6 +30,8 @@ export function PeriodCard({ selection, today, onChange, children }: PeriodCardP
               key={period}
               role="radio"
               label={t(`report.periods.${period}`)}
+              // A check mark would widen the chip and move the others between rows.
+              leading={false}
               isSelected={period === selection.period}
               onPress={() => onChange(changePeriod(selection, period, today))}
             />

@@ -1,8 +1,9 @@
 import type { Entry } from '../entries/entry';
 import { isFlagged } from '../entries/flagReasons';
 import { memoize } from '../utils/memoize';
+import { preventLineBreaks } from '../utils/preventLineBreaks';
 import { buildEntryTable, type EntryTableOptions } from './buildEntryTable';
-import { buildTextElement, escapeHtml, NO_BREAK_SPACE } from './html';
+import { buildTextElement, escapeHtml } from './html';
 import { getContentSize, type PageSize } from './pageSize';
 import { estimateLineCount, getRowHeight, paginateRows } from './pagination';
 
@@ -30,7 +31,7 @@ interface EntryRow {
 /** Also keeps a short "field: value" on one line. */
 function escapeCellText(text: string): string {
   const html = escapeHtml(text);
-  return text.length > MAX_UNBROKEN_LENGTH ? html : html.replace(': ', `:${NO_BREAK_SPACE}`);
+  return text.length > MAX_UNBROKEN_LENGTH ? html : html.replace(': ', preventLineBreaks);
 }
 
 function joinCells(tagName: 'th' | 'td', escapedCells: readonly string[]): string {

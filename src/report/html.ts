@@ -1,5 +1,3 @@
-export const NO_BREAK_SPACE = '\u00a0';
-
 /** Returns HTML that renders as the literal `text`, in an element or in a quoted attribute. */
 export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);

@@ -3,7 +3,7 @@ import { DAYS_PER_YEAR } from '../statistics/frequency';
 
 export const REPORT_PERIODS = ['twoWeeks', 'month', 'quarter', 'year', 'custom'] as const;
 
-export type ReportPeriod = (typeof REPORT_PERIODS)[number];
+type ReportPeriod = (typeof REPORT_PERIODS)[number];
 
 const PRESET_DAY_COUNTS = { twoWeeks: 14, month: 30, quarter: 90, year: DAYS_PER_YEAR };
 

@@ -9,7 +9,7 @@ import {
 } from '../statistics/detailBreakdowns';
 import { formatShare, getFlagReasonLabel, type TextContext } from '../statistics/figureLabels';
 import { groupEntriesBySymptom } from '../statistics/symptoms';
-import { NO_BREAK_SPACE } from './html';
+import { preventLineBreaks } from '../utils/preventLineBreaks';
 import type { SummaryContext } from './reportFigures';
 
 /** More dates per reason would push the summary onto a second page. */
@@ -112,7 +112,7 @@ function formatFlagDates(entries: readonly Entry[], { t, formatDay }: SummaryCon
   const dates = days
     .slice(0, MAX_FLAG_DATE_COUNT)
     .map(([dayStart, { length: entryCount }]) => {
-      const date = formatDay(dayStart).replace(/ /g, NO_BREAK_SPACE);
+      const date = preventLineBreaks(formatDay(dayStart));
       return entryCount === 1 ? date : t('report.document.repeatedDate', { date, entryCount });
     })
     .join('; ');

@@ -1,7 +1,7 @@
 import { SHAPES, type Shape } from '../entries/entry';
 import type { DayGroup } from '../statistics/frequency';
 
-export interface ShapeSeries {
+interface ShapeSeries {
   /** Null stands for the entries without a recorded shape. */
   shape: Shape | null;
   /** The number of entries on the day at the same index. */

@@ -3,6 +3,7 @@ import type { TimeRange } from '../entries/days';
 import { LONG_DURATION_SEC, type FlagReason } from '../entries/flagReasons';
 import { NIGHT_END_HOUR, NIGHT_START_HOUR } from '../entries/timeOfDay';
 import type { Formatters } from '../i18n/createFormatters';
+import { preventLineBreaks } from '../utils/preventLineBreaks';
 import { HOUR_MS, SECOND_MS, SECONDS_PER_MINUTE } from '../utils/timeUnits';
 import type { Distribution } from './distributions';
 
@@ -28,7 +29,7 @@ export function formatAverage(average: number | null, { t, formatters }: TextCon
 }
 
 /** Returns "first – last", or one of them when they are equal. */
-export function formatSpan(first: string, last: string, t: TFunction): string {
+function formatSpan(first: string, last: string, t: TFunction): string {
   return first === last ? first : t('insights.span', { first, last });
 }
 
@@ -43,8 +44,8 @@ export function formatHourRange(
   { t, formatters: { formatWallClockTime } }: TextContext,
 ): string {
   return formatSpan(
-    formatWallClockTime(startHour * HOUR_MS),
-    formatWallClockTime(endHour * HOUR_MS),
+    preventLineBreaks(formatWallClockTime(startHour * HOUR_MS)),
+    preventLineBreaks(formatWallClockTime(endHour * HOUR_MS)),
     t,
   );
 }

@@ -14,7 +14,7 @@ const SYMPTOMS = [
 export type Symptom = (typeof SYMPTOMS)[number];
 
 /** `entries` holds the entries in which the symptom is present. */
-export interface SymptomGroup extends EntryGroup<Symptom> {
+interface SymptomGroup extends EntryGroup<Symptom> {
   /**
    * The number of entries that record the symptom as present or absent. It is null for a boolean
    * field, whose false value does not tell "absent" from "not recorded".

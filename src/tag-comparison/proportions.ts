@@ -8,7 +8,7 @@ export interface Proportion {
   sampleSize: number;
 }
 
-export interface ConfidenceInterval {
+interface ConfidenceInterval {
   lower: number;
   upper: number;
 }

@@ -4,14 +4,14 @@ import { getTagKey } from '../entries/tags';
 import { DAYS_PER_YEAR, listTrackedDays, type DayGroup } from '../statistics/frequency';
 import { memoize } from '../utils/memoize';
 
-export interface TagUsage {
+interface TagUsage {
   /** The most recent spelling. */
   tag: string;
   /** The first instant of each compared day that has the tag. */
   dayStarts: Set<number>;
 }
 
-export interface TagDays {
+interface TagDays {
   /** The days that have a recorded shape, in time order. */
   comparedDays: DayGroup[];
   usages: TagUsage[];
