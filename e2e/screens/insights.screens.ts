@@ -24,12 +24,19 @@ async function selectChartItem(page, chartIndex) {
   await scrollContent(page, 200);
 }
 
+async function scrollToHeading(page, name) {
+  await page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+  await scrollContent(page, -30);
+}
+
 for (const tab of ['overview', 'habits', 'status']) {
   defineInsightsScreenshot(tab, { tab });
   defineInsightsScreenshot(`${tab}-sparse`, { tab, sample: 'firstDays' });
   defineInsightsScreenshot(`${tab}-heavy`, { tab, range: 'year', sample: 'heavy' });
 }
-defineInsightsScreenshot('empty', { tab: 'overview', sample: 'empty' });
+defineScreenshot('insights-empty', { url: '/insights', sample: 'empty' });
 defineInsightsScreenshot('heatmap', {
   tab: 'overview',
   range: 'week',
@@ -39,9 +46,15 @@ defineInsightsScreenshot('selection', {
   tab: 'habits',
   prepare: (page) => selectChartItem(page, 0),
 });
+defineInsightsScreenshot('colors', {
+  tab: 'status',
+  range: 'year',
+  sample: 'heavy',
+  prepare: (page, t) => scrollToHeading(page, t('entry.fields.color')),
+});
 defineInsightsScreenshot('symptoms', {
   tab: 'status',
-  prepare: (page) => scrollContent(page, 1400),
+  prepare: (page, t) => scrollToHeading(page, t('insights.symptoms.title')),
 });
 defineInsightsScreenshot('entries', {
   tab: 'status',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '../ui/layout';
 import { SPACING } from '../ui/tokens';
@@ -10,6 +10,11 @@ export function CardColumns({ children }: { children: ReactNode }): ReactNode {
 
 export function CardColumn({ children }: { children: ReactNode }): ReactNode {
   return <View style={[styles.stack, useIsWideLayout() && styles.column]}>{children}</View>;
+}
+
+/** Renders after the rest of the screen, so that cards below the fold do not delay a tap's result. */
+export function DeferredCardColumn({ children }: { children: ReactNode }): ReactNode {
+  return <CardColumn>{useDeferredValue(children, null)}</CardColumn>;
 }
 
 const styles = StyleSheet.create({

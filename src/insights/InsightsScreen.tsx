@@ -12,7 +12,7 @@ import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SPACING, TWO_PANE_WIDTH } from '../ui/tokens';
-import { PERIOD_NAMES, selectPeriod, type PeriodName } from './period';
+import { MIN_ENTRY_COUNT, PERIOD_NAMES, selectPeriod, type PeriodName } from './period';
 import { TabContent } from './TabContent';
 import { TabList, type TabName } from './TabList';
 
@@ -28,7 +28,7 @@ export function InsightsScreen(): ReactNode {
     [sortedLog, periodName, today],
   );
 
-  const periodControl = (
+  const periodControl = sortedLog.length >= MIN_ENTRY_COUNT && (
     <SegmentedControl
       label={t('insights.period')}
       options={PERIOD_NAMES.map((value) => ({ value, label: t(`insights.ranges.${value}`) }))}

@@ -8,20 +8,18 @@ import { isFlagged } from '../entries/flagReasons';
 import { TagComparisonCard } from '../tag-comparison/TagComparisonCard';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { CardColumn, CardColumns } from './CardColumns';
+import { CardColumn, CardColumns, DeferredCardColumn } from './CardColumns';
 import { ColorCard } from './ColorCard';
 import { DailyCountsCard } from './DailyCountsCard';
 import { DistributionCard } from './DistributionCard';
 import { FlagsCard } from './FlagsCard';
 import { HeatmapCard } from './HeatmapCard';
-import type { Period } from './period';
+import { MIN_ENTRY_COUNT, type Period } from './period';
 import { ShapeCard } from './ShapeCard';
 import { SymptomsCard } from './SymptomsCard';
 import type { TabName } from './TabList';
 import { TimeOfDayCard } from './TimeOfDayCard';
 import { TotalsCard } from './TotalsCard';
-
-const MIN_ENTRY_COUNT = 3;
 
 interface TabContentProps {
   tabName: TabName;
@@ -58,9 +56,9 @@ function TabCards({ tabName, period }: TabContentProps): ReactNode {
             <TotalsCard period={period} />
             <DailyCountsCard period={period} />
           </CardColumn>
-          <CardColumn>
+          <DeferredCardColumn>
             <HeatmapCard sortedLog={period.sortedLog} />
-          </CardColumn>
+          </DeferredCardColumn>
         </CardColumns>
       );
     case 'habits':
@@ -70,10 +68,10 @@ function TabCards({ tabName, period }: TabContentProps): ReactNode {
             <TimeOfDayCard period={period} />
             <DistributionCard measure="duration" period={period} />
           </CardColumn>
-          <CardColumn>
+          <DeferredCardColumn>
             <DistributionCard measure="interval" period={period} />
             <TagComparisonCard />
-          </CardColumn>
+          </DeferredCardColumn>
         </CardColumns>
       );
     case 'status':
@@ -83,18 +81,18 @@ function TabCards({ tabName, period }: TabContentProps): ReactNode {
             <FlagsCard period={period} />
             <ShapeCard period={period} />
           </CardColumn>
-          <CardColumn>
+          <DeferredCardColumn>
             <ColorCard period={period} />
             <SymptomsCard period={period} />
             <FactsButton />
-          </CardColumn>
+          </DeferredCardColumn>
         </CardColumns>
       );
   }
 }
 
 /**
- * A tab's cards or its empty state. Flagged entries are listed even below MIN_ENTRY_COUNT.
+ * A tab's cards or its empty state. Below MIN_ENTRY_COUNT, flagged entries of any date are listed.
  * It is memoized because the screen renders again whenever it gains or loses focus.
  */
 export const TabContent = memo(function TabContent({
@@ -106,7 +104,9 @@ export const TabContent = memo(function TabContent({
   if (missingCount > 0) {
     return (
       <>
-        {tabName === 'status' && period.entries.some(isFlagged) && <FlagsCard period={period} />}
+        {tabName === 'status' && period.sortedLog.some(isFlagged) && (
+          <FlagsCard period={{ ...period, entries: period.sortedLog }} />
+        )}
         <AddEntryPrompt
           title={t('insights.notEnoughData.title')}
           message={t('insights.notEnoughData.message', { count: missingCount })}

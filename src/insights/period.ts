@@ -3,6 +3,9 @@ import type { Entry } from '../entries/entry';
 import { selectEntriesInRange } from '../entries/sortedEntries';
 import { DAYS_PER_YEAR } from '../statistics/frequency';
 
+/** The size of the log from which Insights has charts and a choice of period. */
+export const MIN_ENTRY_COUNT = 3;
+
 export const PERIOD_NAMES = ['week', 'month', 'year'] as const;
 
 export type PeriodName = (typeof PERIOD_NAMES)[number];

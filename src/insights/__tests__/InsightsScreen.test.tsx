@@ -12,39 +12,24 @@ import {
 } from '../../../test/userActions';
 import * as frequency from '../../statistics/frequency';
 import { DAY_MS } from '../../utils/timeUnits';
-
-/** The last 7 days (March 12 to 18) have 5 entries, and the 7 days before have 2. */
-const LOG = Object.entries({
-  '2026-03-05T08:00': { shape: 1 },
-  '2026-03-11T08:00': { shape: 7 },
-  '2026-03-12T08:00': { shape: 4, durationSec: 120, urgency: 'some' },
-  '2026-03-12T23:00': { shape: 4, durationSec: 400, urgency: 'strong' },
-  '2026-03-16T08:00': { shape: 4, durationSec: 180, urgency: 'none' },
-  '2026-03-17T08:00': { shape: 4, color: 'green' },
-  '2026-03-18T08:00': {},
-}).map(([time, details]) => buildEntry({ startAt: parseLocalTime(time), ...details }));
-
-async function renderInsights({ tab = 'Overview', range = '7 days', entries = LOG } = {}) {
-  await renderApp({ url: '/insights', entries });
-  await pressControl('tab', tab);
-  await pressControl('radio', range);
-}
-
-function getChart(title) {
-  return screen.getAllByRole('adjustable', { name: new RegExp(`^${title} chart`) }).at(-1);
-}
-
-async function tapChart(title, { width, x, y = 0 }) {
-  fireEvent(getChart(title), 'layout', { nativeEvent: { layout: { width } } });
-  fireEvent(getChart(title), 'responderRelease', { nativeEvent: { locationX: x, locationY: y } });
-  await flushUpdates();
-}
+import { getChart, LOG, renderInsights, tapChart } from './insightsFixture';
 
 describe('empty states', () => {
   it.each(['Overview', 'Habits', 'Status'])('%s needs 3 entries', async (tab) => {
-    await renderInsights({ tab, entries: buildEntries({ count: 2 }) });
+    await renderApp({ url: '/insights', entries: buildEntries({ count: 2 }) });
+
+    await pressControl('tab', tab);
 
     expect(screen.getByRole('heading', { name: 'Not enough data yet' })).toBeOnTheScreen();
+  });
+
+  it('lists a flagged entry of any date below 3 entries', async () => {
+    const entries = [buildEntry({ startAt: parseLocalTime('2024-05-01T08:00'), blood: true })];
+    await renderApp({ url: '/insights', entries });
+
+    await pressControl('tab', 'Status');
+
+    expect(screen.getByRole('button', { name: /^May 1, 2024/ })).toBeOnTheScreen();
   });
 
   it('keeps the heatmap when the period has no entries', async () => {
@@ -161,7 +146,10 @@ describe('Status', () => {
     [/^Shape 7/, { shape: 7 }, '/facts/shape'],
     [/^Over 20 minutes/, { durationSec: 1500 }, '/facts/duration'],
   ])('links the reason %s to its Facts article', async (reason, details, expectedPath) => {
-    const entries = [buildEntry({ shape: 1 }), buildEntry({ startAt: TEST_NOW, ...details })];
+    const entries = [
+      ...buildEntries({ count: 2, shape: 1 }),
+      buildEntry({ startAt: TEST_NOW, ...details }),
+    ];
     await renderInsights({ tab: 'Status', entries });
 
     await pressButton(reason);
