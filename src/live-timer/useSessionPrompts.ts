@@ -4,11 +4,11 @@ import { useFormatters } from '../i18n/useFormatters';
 import { useStores } from '../storage/useStores';
 import { finishTimer } from '../timer/sessionActions';
 import { useConfirmedDiscard } from '../timer/useConfirmedDiscard';
-import { useShowDialog } from '../ui/DialogProvider';
+import { useShowSessionDialog } from '../timer/useShowSessionDialog';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { useIsLocked } from '../ui/useIsLocked';
 import { useIsInForeground } from '../utils/useIsInForeground';
-import { getOverdueAt, selectRunningSession, type RunningSession } from './runningSession';
+import { getOverdueAt, type RunningSession } from './runningSession';
 
 /** A Done or Discard that opens the app can arrive after the foreground event. It has priority. */
 const MIN_OVERDUE_PROMPT_DELAY_MS = 500;
@@ -17,7 +17,7 @@ function useOverduePrompt(): (session: RunningSession) => Promise<void> {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const stores = useStores();
-  const showDialog = useShowDialog();
+  const showDialog = useShowSessionDialog();
 
   return async ({ id, startAt }) => {
     const actionId = await showDialog({
@@ -29,9 +29,6 @@ function useOverduePrompt(): (session: RunningSession) => Promise<void> {
       ],
       cancelLabel: t('liveTimer.overdue.later'),
     });
-    if (selectRunningSession(stores.sessionStore.getState())?.id !== id) {
-      return;
-    }
     if (actionId === 'save') {
       await finishTimer(stores, id, Date.now());
     } else if (actionId === 'discard') {

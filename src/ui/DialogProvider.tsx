@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../utils/useRequiredContext';
 import { DialogSheet, type DialogOptions } from './DialogSheet';
 
-/** Resolves to the id of the chosen action, or to null when the user cancels. */
+/** Resolves to the id of the chosen action, or to null when the user cancels or `signal` aborts. */
 export type ShowDialog = <ActionId extends string>(
   options: DialogOptions<ActionId>,
+  signal?: AbortSignal,
 ) => Promise<ActionId | null>;
 
 interface DialogRequest {
@@ -25,10 +26,15 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
   const [request] = requests;
 
   const showDialog = useCallback<ShowDialog>(
-    (options) =>
-      new Promise((resolve) =>
-        setRequests((queued) => [...queued, { options, resolve } as DialogRequest]),
-      ),
+    (options, signal) =>
+      new Promise((resolve) => {
+        const newRequest = { options, resolve } as DialogRequest;
+        setRequests((queued) => [...queued, newRequest]);
+        signal?.addEventListener('abort', () => {
+          setRequests((queued) => queued.filter((other) => other !== newRequest));
+          resolve(null);
+        });
+      }),
     [],
   );
 

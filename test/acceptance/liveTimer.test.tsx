@@ -106,6 +106,16 @@ describe('actions', () => {
     expect(readStoredSession(services).endAt).toBe(TEST_NOW);
   });
 
+  it('closes the confirmation of a Discard when Done follows', async () => {
+    const services = await renderApp({ session });
+
+    await openLiveTimerLink(services, discardLink);
+    await openLiveTimerLink(services, doneLink);
+
+    expect(queryDiscardQuestion()).toBeNull();
+    expect(screen.getByText('1:30')).toBeOnTheScreen();
+  });
+
   it('ignores stale and malformed links', async () => {
     const services = await renderApp({ session });
     const staleLinks = ['done', 'discard'].map((type) => buildLiveTimerLink(type, 'previous-id'));
