@@ -40,13 +40,13 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactNod
   useScreenProtection(appLockOn);
 
   return (
-    <IsLockedContext value={isLocked}>
+    <>
       <View
         aria-hidden={isCovered}
         collapsable={false}
         style={[styles.content, isCovered && styles.coveredContent]}
       >
-        {children}
+        <IsLockedContext value={isLocked}>{children}</IsLockedContext>
       </View>
       {isLocked && (
         <View aria-modal style={StyleSheet.absoluteFill}>
@@ -59,7 +59,7 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactNod
           <AppLogo />
         </View>
       )}
-    </IsLockedContext>
+    </>
   );
 }
 

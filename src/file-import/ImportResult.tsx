@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { EmptyState } from '../ui/EmptyState';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { SkippedRowList } from './SkippedRowList';
 import type { ResultStep } from './useImportFlow';
 
@@ -13,9 +13,7 @@ export function ImportResult({ result }: { result: ResultStep }): ReactNode {
     skippedCount: skippedRows.length,
   });
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(summary);
-  }, [summary]);
+  useAnnouncement(summary);
 
   return (
     <>

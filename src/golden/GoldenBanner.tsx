@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Entry } from '../entries/entry';
 import { isFlagged } from '../entries/flagReasons';
@@ -12,6 +12,7 @@ import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { SparkleBurst } from './SparkleBurst';
 
 interface GoldenBannerProps {
@@ -27,7 +28,7 @@ export function GoldenBanner({ entry, rank, onDismiss }: GoldenBannerProps): Rea
   const message = getGoldenMessage(rank, t);
   const label = `${t('entry.golden.title')}, ${message}`;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
+  useAnnouncement(label);
 
   return (
     <View style={[styles.container, { top }]}>

@@ -1,17 +1,16 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { SPACING } from '../ui/tokens';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 export function SheetHeader({ title, onClose }: { title: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.header}>

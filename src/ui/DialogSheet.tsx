@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, type ButtonVariant } from './Button';
 import { FadeInView } from './FadeInView';
 import { useBottomMargin } from './layout';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { RADII, SPACING } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
 
 export interface DialogOptions<ActionId extends string = string> {
@@ -36,10 +37,8 @@ export function DialogSheet({
   const cancelDialog = useCallback(() => onClose(null), [onClose]);
   useBackHandler(cancelDialog);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useEffect(() => Keyboard.dismiss(), [title]);
+  useAnnouncement(title);
 
   return (
     <View

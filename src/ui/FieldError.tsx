@@ -1,16 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Shows and announces `message`. Renders nothing when it is undefined. */
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
-  useEffect(() => {
-    if (message !== undefined) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (message === undefined) {
     return null;

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsScreenReaderEnabled } from '../utils/useIsScreenReaderEnabled';
 import { FadeInView } from './FadeInView';
 import { TAB_BAR_HEIGHT, useBottomMargin } from './layout';
@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from './tokens';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const TIMEOUT_MS = 6000;
 const SCREEN_READER_TIMEOUT_MS = 20_000;
@@ -25,7 +26,7 @@ export function Toast({
   const bottom = useBottomMargin() + TAB_BAR_HEIGHT + SPACING.sm;
   const isScreenReaderOn = useIsScreenReaderEnabled();
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   useEffect(() => {
     const timer = setTimeout(onHide, isScreenReaderOn ? SCREEN_READER_TIMEOUT_MS : TIMEOUT_MS);
