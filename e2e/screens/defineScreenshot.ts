@@ -1,7 +1,6 @@
 import path from 'node:path';
 import { test } from '@playwright/test';
-import { createInstance } from 'i18next';
-import { TRANSLATIONS } from '../../src/i18n/translations';
+import { createI18n } from '../../src/i18n/createI18n';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_TIMEOUT_MS = 700;
@@ -11,15 +10,6 @@ const NOTCHED_MIN_HEIGHT = 800;
 const SIZES = (process.env.SIZES ?? '390x844,360x640').split(',');
 const THEMES = (process.env.THEMES ?? 'light,dark').split(',');
 const LOCALES = (process.env.LOCALES ?? 'en-US').split(',');
-
-async function createTranslator(locale) {
-  const language = locale.split('-')[0];
-  return createInstance().init({
-    lng: locale,
-    resources: { [language]: { translation: TRANSLATIONS[language] } },
-    interpolation: { escapeValue: false },
-  });
-}
 
 async function emulateSafeArea(page, height) {
   const client = await page.context().newCDPSession(page);
@@ -56,7 +46,7 @@ export function defineScreenshot(
           await page.clock.install({ time });
           await page.goto(`${url}${url.includes('?') ? '&' : '?'}sample=${sample}&devMenu=hidden`);
           await page.getByRole('heading').first().waitFor();
-          await prepare?.(page, await createTranslator(locale));
+          await prepare?.(page, createI18n(locale).t);
           for (const colorScheme of THEMES) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
