@@ -38,6 +38,7 @@ export function defineScreenshot(
       test.describe(() => {
         test.use({
           locale,
+          colorScheme: THEMES[0],
           viewport: { width, height },
           deviceScaleFactor: Number(process.env.SCALE ?? 1),
         });
