@@ -2,7 +2,8 @@ import Papa from 'papaparse';
 import { ImportError, MAX_ROW_COUNT } from '../import-export/ImportError';
 import type { IncrementalTask } from '../utils/incrementalTask';
 
-const ROWS_PER_CHUNK = 2000;
+const ROWS_PER_CHUNK = 500;
+const MIN_CHUNK_LENGTH = 2 ** 14;
 /** The number of leading rows that are searched for the header. */
 const HEAD_ROW_COUNT = 60;
 const HEAD_LENGTH = 100_000;
@@ -58,10 +59,18 @@ export function readHeadRows(text: string, delimiter: string): CsvRow[] {
 /** Returns all non-blank rows. Throws an ImportError for an unclosed quote or too many rows. */
 export function* readCsvRows(text: string, delimiter: string): IncrementalTask<CsvRow[]> {
   const rows: CsvRow[] = [];
-  let remainingText = normalizeQuotes(text, delimiter);
+  const normalizedText = normalizeQuotes(text, delimiter);
+  let chunkLength = MIN_CHUNK_LENGTH;
+  let cursor = 0;
   let lineCount = 0;
-  while (remainingText !== '') {
-    const { data, errors, meta } = parseChunk(remainingText, delimiter, ROWS_PER_CHUNK);
+  while (cursor < normalizedText.length) {
+    // Papa Parse searches all of its input, so passing the whole remainder would be quadratic.
+    const chunk = normalizedText.slice(cursor, cursor + chunkLength);
+    const { data, errors, meta } = parseChunk(chunk, delimiter, ROWS_PER_CHUNK);
+    if (!meta.truncated && cursor + chunk.length < normalizedText.length) {
+      chunkLength *= 2;
+      continue;
+    }
     if (errors[0] !== undefined) {
       throw new ImportError('unclosedQuote', lineCount + (errors[0].row ?? 0) + 1);
     }
@@ -71,8 +80,8 @@ export function* readCsvRows(text: string, delimiter: string): IncrementalTask<C
       throw new ImportError('tooManyRows');
     }
     // Papa Parse removes a leading BOM, so its cursor does not count one.
-    const bomLength = remainingText.startsWith(Papa.BYTE_ORDER_MARK) ? 1 : 0;
-    remainingText = meta.truncated ? remainingText.slice(meta.cursor + bomLength) : '';
+    const bomLength = chunk.startsWith(Papa.BYTE_ORDER_MARK) ? 1 : 0;
+    cursor += meta.truncated ? meta.cursor + bomLength : chunk.length;
     yield 0;
   }
   return rows;

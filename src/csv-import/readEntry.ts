@@ -72,13 +72,18 @@ export function createEntryReader(context: EntryContext): (row: RowReader) => En
   }
 
   function readUtcOffset(row: RowReader, { time }: DateTime, startAt: number): number | null {
-    if (columns.utcOffsetMinutes !== undefined) {
-      const offset = parseDecimal(row.getText(columns.utcOffsetMinutes));
-      return offset !== null && Math.abs(offset) <= MAX_UTC_OFFSET_MINUTES ? offset : null;
+    const startOffset = time?.utcOffsetMinutes ?? null;
+    if (columns.utcOffsetMinutes === undefined) {
+      // A time in UTC does not tell the zone in which it was recorded.
+      return startOffset === null ? getDeviceUtcOffsetMinutes(startAt) : startOffset || null;
     }
-    // A time in UTC does not tell the zone in which it was recorded.
-    const offset = time?.utcOffsetMinutes ?? null;
-    return offset === null ? getDeviceUtcOffsetMinutes(startAt) : offset || null;
+    const text = row.getText(columns.utcOffsetMinutes);
+    const offset = parseDecimal(text);
+    if (text === '' || (offset !== null && Math.abs(offset) <= MAX_UTC_OFFSET_MINUTES)) {
+      return offset;
+    }
+    row.keepUnknownText(startOffset === null ? columns.utcOffsetMinutes : undefined);
+    return startOffset;
   }
 
   function readTimestamp(row: RowReader, column: CsvColumn | undefined): number | null {

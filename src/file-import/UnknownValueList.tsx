@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CsvAnalysis } from '../csv-import/csvImport';
-import { formatSamples, getExcerpt } from './importMessages';
+import { getExcerpt } from './importMessages';
 import { PagedSection } from './PagedSection';
 
 /** Lists the columns and cells of a CSV file that were not understood. */
@@ -21,7 +21,7 @@ export function UnknownValueList({ analysis }: { analysis: CsvAnalysis }): React
           : {
               title: getExcerpt(item.name),
               description: t('importExport.unknown.column', {
-                samples: getExcerpt(formatSamples(item.samples)),
+                sample: getExcerpt(item.samples[0] ?? ''),
               }),
             }
       }

@@ -8,6 +8,8 @@ import type { PickedFile } from '../services/FilePicker';
 import type { IncrementalTask } from '../utils/incrementalTask';
 
 const JSON_START_PATTERN = /^\s*(?:\{|\[\s*(?:[{[\]"]|\d+\s*[,\]]|null|$))/;
+/** An export with other text above it is damaged JSON, not a table. */
+const EXPORT_HEAD_PATTERN = /^[^{]{0,200}\{\s*"(?:app|schemaVersion)":/;
 /** A PDF, or the NUL in the signature of a workbook, archive or image. */
 const BINARY_START_PATTERN = /^(?:%PDF-|[^\0]{0,31}\0)/;
 
@@ -33,7 +35,7 @@ export function* parseImportText(
   if (BINARY_START_PATTERN.test(text)) {
     throw new ImportError('notText');
   }
-  return yield* JSON_START_PATTERN.test(text)
+  return yield* JSON_START_PATTERN.test(text) || EXPORT_HEAD_PATTERN.test(text)
     ? readJsonExport(text, now)
     : readCsvFile(text, options, now);
 }

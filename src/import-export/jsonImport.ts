@@ -4,7 +4,7 @@ import { convertLegacyValues } from '../entries/legacyValues';
 import { SCHEMA_VERSION } from '../storage/schemaVersion';
 import { runSynchronously, type IncrementalTask } from '../utils/incrementalTask';
 import { convertSourceId, createContentIdGenerator } from './entryIds';
-import { ImportError } from './ImportError';
+import { ImportError, MAX_ROW_COUNT } from './ImportError';
 import { parseRows, type ParsedRows, type RowFailure } from './parsedRows';
 
 const LOG_KEY_PATTERN = /"(?:app|schemaVersion|entries|startAt)"\s*:/;
@@ -34,16 +34,21 @@ function extractRows(content: unknown): unknown[] {
   if (!Array.isArray(entries)) {
     throw new ImportError('notALog');
   }
+  if (entries.length > MAX_ROW_COUNT) {
+    throw new ImportError('tooManyRows');
+  }
   if (schemaVersion === undefined && !entries.some((row) => isObject(row) && 'startAt' in row)) {
     throw new ImportError('notALog');
   }
   return entries;
 }
 
-function listSortedFields(row: Record<string, unknown>): unknown[] {
-  return Object.keys(row)
+/** Returns the validated fields as written, which is the same in every time zone and release. */
+function listContent(row: Record<string, unknown>, entry: Entry): unknown[] {
+  return Object.keys(entry)
+    .filter((field) => field in row)
     .sort()
-    .map((key) => [key, row[key]]);
+    .map((field) => [field, row[field]]);
 }
 
 function parseRow(row: unknown, generateId: (content: unknown) => string): Entry | RowFailure {
@@ -56,8 +61,8 @@ function parseRow(row: unknown, generateId: (content: unknown) => string): Entry
   if (!result.success) {
     return { reason: result.reason, detail: result.field };
   }
-  // The row, unlike the entry, is the same in every time zone and every version of the app.
-  return id === null ? { ...result.entry, id: generateId(listSortedFields(row)) } : result.entry;
+  const { entry } = result;
+  return id === null ? { ...entry, id: generateId(listContent(row, entry)) } : entry;
 }
 
 /** The incremental form of parseJsonExport. */

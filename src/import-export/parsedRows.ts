@@ -2,7 +2,6 @@ import type { Entry } from '../entries/entry';
 import type { RecordErrorCode } from '../entries/entryRecord';
 import { getFirstErrorCode, validateEntryDraft } from '../entries/validateEntryDraft';
 import type { IncrementalTask } from '../utils/incrementalTask';
-import { ImportError, MAX_ROW_COUNT } from './ImportError';
 
 const ROWS_PER_STEP = 100;
 
@@ -43,9 +42,6 @@ export function* parseRows<Row extends { rowNumber: number }>(
   parseRow: (row: Row) => Entry | RowFailure,
   now: number,
 ): IncrementalTask<ParsedRows> {
-  if (rows.length > MAX_ROW_COUNT) {
-    throw new ImportError('tooManyRows');
-  }
   const parsedRows: ParsedRows = { entries: [], skippedRows: [] };
   for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STEP) {
     yield startIndex / rows.length;

@@ -24,7 +24,9 @@ describe('import', () => {
     expect(screen.getByText('1 row skipped')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Apr 11, 2025.*4 · Smooth log/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Ochre, A value in “Color”')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Does it float?, Column: Yes')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Does it float?, A column with values like “Yes”'),
+    ).toBeOnTheScreen();
     expect(await readStoredEntries(services)).toEqual([]);
   });
 

@@ -24,6 +24,7 @@ it.each([
   ['a PDF', 'notText', '%PDF-1.7\n1 0 obj <</Title (Report 2025-03-14)>>'],
   ['unreadable dates', 'unreadableDates', 'Date,Type\nMonday,4'],
   ['truncated JSON', 'truncated', buildJsonExport(ENTRIES, TEST_NOW).slice(0, -40)],
+  ['JSON below a comment', 'truncated', `// My log\n${buildJsonExport(ENTRIES, TEST_NOW)}`],
   ['a truncated CSV export', 'truncated', buildCsvExport(ENTRIES).slice(0, -40)],
   ['CSV that ends inside quotes', 'unclosedQuote', 'Date,Note\n2025-03-14,"cut o'],
   ['a newer schemaVersion', 'newerVersion', '{"schemaVersion": 3, "entries": []}'],

@@ -66,3 +66,10 @@ it('keeps two identical rows without an id as two entries, and adds neither twic
 
   expect((await importFiles(text, text)).entries).toHaveLength(2);
 });
+
+it('derives an id without reading a deeply nested unknown field', () => {
+  const nestedArray = '['.repeat(50_000) + ']'.repeat(50_000);
+  const text = `[{"startAt": "${RECORD.startAt}", "extra": ${nestedArray}}]`;
+
+  expect(parseJsonExport(text, TEST_NOW).entries).toHaveLength(1);
+});

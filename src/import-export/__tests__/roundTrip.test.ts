@@ -116,3 +116,17 @@ it('exports isGolden for each month’s tenth entry', () => {
 
   expect(entries.flatMap(({ isGolden }, index) => (isGolden ? index + 1 : []))).toEqual([10, 20]);
 });
+
+it('round-trips multi-line notes across the CSV reader’s chunk boundaries', async () => {
+  const entries = buildEntries({ count: 1001, note: 'a "b",\n'.repeat(30) });
+
+  expect((await importFiles(buildCsvExport(entries))).entries).toEqual(entries);
+});
+
+it('takes utcOffsetMinutes from startAt when a spreadsheet has reformatted its cell', async () => {
+  const entries = [buildEntry({ utcOffsetMinutes: -300 })];
+
+  const csvText = buildCsvExport(entries).replace(',-300,', ',(300),');
+
+  expect((await importFiles(csvText)).entries).toEqual(entries);
+});
