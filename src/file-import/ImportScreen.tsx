@@ -14,33 +14,21 @@ import { useImportFlow } from './useImportFlow';
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const { step, pickFile, changeOptions, confirmImport } = useImportFlow();
+  const pickLabel = t(
+    `importExport.import.${step.name === 'start' ? 'pickFile' : 'pickOtherFile'}`,
+  );
+  const pickButton = <Button icon={FolderOpen} label={pickLabel} onPress={pickFile} />;
 
   switch (step.name) {
     case 'start':
       return (
-        <ImportLayout
-          footer={
-            <Button
-              icon={FolderOpen}
-              label={t('importExport.import.pickFile')}
-              onPress={pickFile}
-            />
-          }
-        >
+        <ImportLayout footer={pickButton}>
           <ImportIntro />
         </ImportLayout>
       );
     case 'refusal':
       return (
-        <ImportLayout
-          footer={
-            <Button
-              icon={FolderOpen}
-              label={t('importExport.import.pickOtherFile')}
-              onPress={pickFile}
-            />
-          }
-        >
+        <ImportLayout footer={pickButton}>
           <EmptyState
             illustration="error"
             title={t('importExport.import.refused')}

@@ -2,7 +2,7 @@ import type { Entry } from '../entries/entry';
 import { parseEntryRecord } from '../entries/entryRecord';
 import { convertLegacyValues } from '../entries/legacyValues';
 import { SCHEMA_VERSION } from '../storage/schemaVersion';
-import { runSynchronously, type IncrementalTask } from '../utils/incrementalTask';
+import type { IncrementalTask } from '../utils/incrementalTask';
 import { convertSourceId, createContentIdGenerator } from './entryIds';
 import { ImportError, MAX_ROW_COUNT } from './ImportError';
 import { parseRows, type ParsedRows, type RowFailure } from './parsedRows';
@@ -65,7 +65,10 @@ function parseRow(row: unknown, generateId: (content: unknown) => string): Entry
   return id === null ? { ...entry, id: generateId(listContent(row, entry)) } : entry;
 }
 
-/** The incremental form of parseJsonExport. */
+/**
+ * Validates a JSON export row by row. Throws an ImportError if `text` is not a log, is truncated,
+ * has a newer schemaVersion or has too many rows.
+ */
 export function readJsonExport(text: string, now: number): IncrementalTask<ParsedRows> {
   const rows = extractRows(parseJson(text)).map((value, index) => ({
     value,
@@ -73,12 +76,4 @@ export function readJsonExport(text: string, now: number): IncrementalTask<Parse
   }));
   const generateId = createContentIdGenerator();
   return parseRows(rows, ({ value }) => parseRow(value, generateId), now);
-}
-
-/**
- * Validates a JSON export row by row. Throws an ImportError if `text` is not a log, is truncated,
- * has a newer schemaVersion or has too many rows.
- */
-export function parseJsonExport(text: string, now: number): ParsedRows {
-  return runSynchronously(readJsonExport(text, now));
 }

@@ -1,13 +1,12 @@
 import { buildEntry, TEST_NOW } from '../../../test/buildEntry';
-import { importFiles } from '../../../test/importFiles';
+import { importFiles, parseText } from '../../../test/importFiles';
 import { toEntryRecord } from '../../entries/entryRecord';
 import { buildJsonExport } from '../jsonExport';
-import { parseJsonExport } from '../jsonImport';
 
 const RECORD = toEntryRecord(buildEntry({ startAt: Date.parse('2026-03-01T08:00Z') }));
 
 function parseRecords(entries, schemaVersion = 2) {
-  return parseJsonExport(JSON.stringify({ schemaVersion, entries }), TEST_NOW);
+  return parseText(JSON.stringify({ schemaVersion, entries }));
 }
 
 it('accepts a record without urgency, pain, mucus, tags and utcOffsetMinutes', () => {
@@ -19,7 +18,7 @@ it('accepts a record without urgency, pain, mucus, tags and utcOffsetMinutes', (
 });
 
 it('accepts the export of an empty log', () => {
-  expect(parseJsonExport(buildJsonExport([], TEST_NOW), TEST_NOW)).toEqual({
+  expect(parseText(buildJsonExport([], TEST_NOW))).toEqual({
     entries: [],
     skippedRows: [],
   });
@@ -71,5 +70,5 @@ it('derives an id without reading a deeply nested unknown field', () => {
   const nestedArray = '['.repeat(50_000) + ']'.repeat(50_000);
   const text = `[{"startAt": "${RECORD.startAt}", "extra": ${nestedArray}}]`;
 
-  expect(parseJsonExport(text, TEST_NOW).entries).toHaveLength(1);
+  expect(parseText(text).entries).toHaveLength(1);
 });
