@@ -13,7 +13,7 @@ const RING_ROTATION_STEP_DEGREES = 9;
 /** A ring is drawn from its minShare upwards, so few markers have large ones. Radii are in points. */
 const RINGS = [
   { minShare: 0, radius: 42 },
-  { minShare: 0, radius: 57 },
+  { minShare: 0.002, radius: 57 },
   { minShare: 0.04, radius: 73 },
   { minShare: 0.15, radius: 91 },
   { minShare: 0.35, radius: 111 },

@@ -9,6 +9,7 @@ import { useFallbackColors } from './fallbackColors';
 import { FallbackGrid } from './FallbackGrid';
 import { FallbackMarker } from './FallbackMarker';
 import { projectCoordinates } from './projection';
+import { removeCrowdedCaptions } from './removeCrowdedCaptions';
 import { ScaleBar } from './ScaleBar';
 import { useGestureCamera } from './useGestureCamera';
 import { WorldAnchor } from './WorldAnchor';
@@ -29,6 +30,7 @@ export function FallbackMapView({
 }: MapViewProps): ReactNode {
   const backgroundColor = useFallbackColors().paper;
   const targetCamera = convertRegionToCamera(region, viewportSize);
+  const displayedMarkers = removeCrowdedCaptions(markers, targetCamera.resolution);
   const centerY = padding.top + viewportSize.height / 2;
   const { camera, gesture, isPanning } = useGestureCamera({
     targetCamera,
@@ -45,7 +47,7 @@ export function FallbackMapView({
   }
 
   function renderLayer(renderContent: (marker: MapMarker) => ReactNode): ReactNode {
-    return markers.map((marker) => (
+    return displayedMarkers.map((marker) => (
       <WorldAnchor
         key={marker.id}
         coordinates={marker.coordinates}
@@ -75,7 +77,6 @@ export function FallbackMapView({
           onPress={() => handlePress(onBackgroundPress)}
           style={StyleSheet.absoluteFill}
         />
-        <ScaleBar camera={targetCamera} bottom={padding.bottom} />
         {renderLayer((marker) => (
           <FallbackMarker
             marker={marker}
@@ -87,6 +88,7 @@ export function FallbackMapView({
             )}
           />
         ))}
+        <ScaleBar camera={targetCamera} bottom={padding.bottom} />
       </View>
     </GestureDetector>
   );

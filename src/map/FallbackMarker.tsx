@@ -5,8 +5,7 @@ import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
 import { RADII } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
-
-const MAX_CAPTION_WIDTH = 124;
+import { MAX_CAPTION_WIDTH } from './removeCrowdedCaptions';
 
 interface FallbackMarkerProps {
   marker: MapMarker;

@@ -7,18 +7,20 @@ import { createThemedStyles } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
 import type { Camera } from './camera';
 import { computeScale } from './computeScale';
+import { useFallbackColors } from './fallbackColors';
 import { getMetersPerWorldUnit } from './projection';
 
 export function ScaleBar({ camera, bottom }: { camera: Camera; bottom: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const backgroundColor = useFallbackColors().paper;
   const [{ measurementSystem }] = useLocales();
   const { distance, unit, width } = computeScale(
     camera.resolution * getMetersPerWorldUnit(camera),
     measurementSystem === 'us' || measurementSystem === 'uk' ? 'imperial' : 'metric',
   );
   return (
-    <View aria-hidden style={[styles.container, { bottom }]}>
+    <View aria-hidden style={[styles.container, { bottom, backgroundColor }]}>
       <Text variant="small" color="secondaryText">
         {t(`map.scale.${unit}`, { distance })}
       </Text>
@@ -30,8 +32,11 @@ export function ScaleBar({ camera, bottom }: { camera: Camera; bottom: number })
 const useStyles = createThemedStyles((colors) => ({
   container: {
     position: 'absolute',
-    left: SPACING.screen,
+    left: SPACING.md,
     marginBottom: SPACING.xl,
+    padding: SPACING.sm,
+    borderRadius: SPACING.md,
+    opacity: 0.92,
     pointerEvents: 'none',
   },
   bar: {

@@ -18,7 +18,7 @@ const LIST_HEIGHT_FRACTION = 0.76;
 const HANDLE_HEIGHT = 24;
 const HANDLE_BAR_HEIGHT = 4;
 const LIST_TITLE_KEYS = { site: 'map.entriesHere', period: 'map.entriesOnMap' } as const;
-const WIDE_LAYOUT_SHEET_WIDTH = 400;
+const WIDE_LAYOUT_SHEET_WIDTH = 440;
 
 interface SelectionSheetProps {
   /** Newest first. */
@@ -77,6 +77,7 @@ export function SelectionSheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       containerStyle={isWideLayout && styles.wideContainer}
+      style={isWideLayout && styles.wideSheet}
     >
       {isFocused && <BackButtonListener onBack={onClose} />}
       {isList ? (
@@ -97,7 +98,8 @@ export function SelectionSheet({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  wideContainer: { width: WIDE_LAYOUT_SHEET_WIDTH, marginLeft: SPACING.md, overflow: 'visible' },
+  wideContainer: { width: WIDE_LAYOUT_SHEET_WIDTH },
+  wideSheet: { marginHorizontal: SPACING.screen },
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

@@ -16,7 +16,7 @@ const MAX_OVERVIEW_ZOOM_LEVEL = 15.5;
 /** On a phone, a platform map may not zoom out beyond about 65 degrees of longitude. */
 const MAX_ANCHOR_OFFSET = 25 / WORLD_WIDTH_DEGREES;
 /** The part of the viewport's height, from its top, in which a marker is clear of the sheet. */
-const UNCOVERED_FRACTION = 0.2;
+const UNCOVERED_FRACTION = 0.17;
 
 /**
  * Returns bounds that contain `points` and `anchor`. Their centre is near enough to `anchor` that

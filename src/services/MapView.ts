@@ -38,6 +38,7 @@ export interface MapViewProps {
   viewportSize: ViewportSize;
   /** The heights that the floating controls and the tab bar cover. */
   padding: { top: number; bottom: number };
+  /** In order of priority: the marker with the most used site is first. */
   markers: readonly MapMarker[];
   /** Called when a pan or a zoom ends. */
   onRegionChange: (region: MapRegion) => void;
