@@ -1,15 +1,15 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { createInstance, type TFunction } from 'i18next';
+import type { TFunction } from 'i18next';
 import { InMemoryKeyValueStore } from '../dev/fakes/InMemoryKeyValueStore';
 import { SELECTABLE_KINDS, type ColumnSelection } from '../src/csv-import/assignColumns';
 import type { CsvAnalysis, CsvOptions } from '../src/csv-import/csvImport';
 import { getExcerpt, getRefusalMessage, getSkipMessage } from '../src/file-import/importMessages';
 import { parseImportText, readFileText, type ParsedFile } from '../src/file-import/readImportFile';
-import { TRANSLATIONS } from '../src/i18n/translations';
+import { createI18n } from '../src/i18n/createI18n';
 import { importEntries } from '../src/import-export/importEntries';
-import { buildExportRecords } from '../src/import-export/jsonExport';
+import { createRecordBuilder } from '../src/import-export/jsonExport';
 import { openStores } from '../src/storage/openStores';
 import { runSynchronously } from '../src/utils/incrementalTask';
 
@@ -96,18 +96,12 @@ async function previewImport(t: TFunction): Promise<void> {
       throw new Error(`${filePath}: ${getRefusalMessage(error, t) ?? (error as Error).message}`);
     }
   }
-  const entries = buildExportRecords(entryStore.getState().entries);
+  const log = entryStore.getState().entries;
+  const entries = log.map(createRecordBuilder(log));
   console.log(JSON.stringify({ importedCount, skippedCount, entries }, null, 2));
 }
 
-createInstance()
-  .init({
-    lng: 'en',
-    resources: { en: { translation: TRANSLATIONS.en } },
-    interpolation: { escapeValue: false },
-  })
-  .then(previewImport)
-  .catch((error: Error) => {
-    console.error(error.message);
-    process.exitCode = 1;
-  });
+previewImport(createI18n('en').t).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,5 +1,5 @@
 import type { Entry } from '../entries/entry';
-import { buildJsonExport } from '../import-export/jsonExport';
+import { serializeEntries } from '../import-export/jsonExport';
 import type { BackupTarget } from '../services/BackupTarget';
 import type { Stores } from '../storage/openStores';
 import type { IncrementalTask } from '../utils/incrementalTask';
@@ -59,8 +59,7 @@ function* buildBackupContent(
   locale: MarkdownLocale,
 ): IncrementalTask<BackupContent> {
   const markdown = yield* buildBackupMarkdown(sortedEntries, now, locale);
-  const json = buildJsonExport(sortedEntries, now);
-  yield 1;
+  const json = yield* serializeEntries(sortedEntries, now);
   const encoder = new TextEncoder();
   return { json: encoder.encode(json), markdown: encoder.encode(markdown) };
 }

@@ -1,7 +1,7 @@
 import { getMonthRange, listDayStarts } from '../entries/days';
 import { findDominantSticker, type StickerAppearance } from '../entries/dominantSticker';
 import type { Entry } from '../entries/entry';
-import { GOLDEN_RANK_STEP } from '../entries/goldenRank';
+import { selectGoldenEntries } from '../entries/goldenRank';
 import { groupEntriesByDay, selectEntriesInRange } from '../entries/sortedEntries';
 import { DAYS_PER_WEEK } from '../utils/timeUnits';
 
@@ -29,9 +29,7 @@ export function buildMonthGrid(
   const monthRange = getMonthRange(monthStart);
   const monthEntries = selectEntriesInRange(sortedEntries, monthRange);
   const entriesByDay = groupEntriesByDay(monthEntries);
-  const goldenEntriesByDay = groupEntriesByDay(
-    monthEntries.filter((_, index) => (index + 1) % GOLDEN_RANK_STEP === 0),
-  );
+  const goldenEntriesByDay = groupEntriesByDay(selectGoldenEntries(monthEntries));
 
   const days = listDayStarts(monthRange).map((dayStart) => {
     const dayEntries = entriesByDay.get(dayStart);

@@ -1,4 +1,4 @@
-import { foldText } from './cellText';
+import { foldText } from '../utils/foldText';
 import type { CsvColumn } from './csvTable';
 import { HEADER_KEYWORDS, type HeaderKind } from './headerSynonyms';
 import { isYearlessDate, parseDateCell, parseDateText } from './parseDateText';

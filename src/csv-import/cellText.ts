@@ -1,4 +1,5 @@
-const NON_ASCII_PATTERN = /[^ -~]/;
+import { foldText } from '../utils/foldText';
+
 const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/;
 
 /** No header, date, time or choice is longer. The limit bounds the cost of pattern matching. */
@@ -6,18 +7,6 @@ export const MAX_VALUE_LENGTH = 160;
 
 /** Lists of comma-separated synonyms, by convention in the order en, es, pt, de, fr, zh. */
 export type Synonyms = readonly string[];
-
-/** Returns `text` in lower case, without diacritics, full-width forms or repeated white space. */
-export function foldText(text: string): string {
-  const plainText = NON_ASCII_PATTERN.test(text)
-    ? text
-        .normalize('NFKD')
-        .replace(/[\u0300-\u036f]|[\u200b-\u200f]|\ufe0f/g, '')
-        .replace(/[\u2010-\u2015\u2212]/g, '-')
-        .replace(/ß/g, 'ss')
-    : text;
-  return plainText.toLowerCase().replace(/\s+/g, ' ').trim();
-}
 
 /** Returns the key under which "darkBrown", "Dark brown" and "DARK_BROWN" are equal. */
 export function getLookupKey(text: string): string {
@@ -46,19 +35,4 @@ export function indexByLookupKey<Value>(pairs: readonly [string, Value][]): Map<
 export function parseDecimal(text: string): number | null {
   const foldedText = foldText(text);
   return DECIMAL_PATTERN.test(foldedText) ? Number(foldedText.replace(',', '.')) : null;
-}
-
-/** Caches the results of `parseText`. Most columns repeat a few values. */
-export function memoizeParser<Result>(
-  parseText: (text: string) => Result,
-): (text: string) => Result {
-  const resultsByText = new Map<string, Result>();
-  return (text) => {
-    let result = resultsByText.get(text);
-    if (result === undefined) {
-      result = parseText(text);
-      resultsByText.set(text, result);
-    }
-    return result;
-  };
 }

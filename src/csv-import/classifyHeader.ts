@@ -1,12 +1,7 @@
 import { TRANSLATIONS } from '../i18n/translations';
-import {
-  foldText,
-  indexByLookupKey,
-  listSynonymPairs,
-  MAX_VALUE_LENGTH,
-  memoizeParser,
-  splitSynonyms,
-} from './cellText';
+import { foldText } from '../utils/foldText';
+import { memoize } from '../utils/memoize';
+import { indexByLookupKey, listSynonymPairs, MAX_VALUE_LENGTH, splitSynonyms } from './cellText';
 import {
   CHINESE_HEADER_STOP_WORDS,
   HEADER_STOP_WORDS,
@@ -57,7 +52,7 @@ export function createHeaderClassifier(): ClassifyHeader {
     return new Set(kinds).size === 1 ? kinds[0] : undefined;
   }
 
-  return memoizeParser((header) => {
+  return memoize((header: string) => {
     if (header.length > MAX_VALUE_LENGTH) {
       return undefined;
     }

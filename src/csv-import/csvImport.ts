@@ -3,13 +3,13 @@ import type { LegacyValue } from '../entries/note';
 import { ImportError, MAX_ROW_COUNT } from '../import-export/ImportError';
 import { parseRows, type ParsedRows, type RowFailure } from '../import-export/parsedRows';
 import type { IncrementalTask } from '../utils/incrementalTask';
+import { memoize } from '../utils/memoize';
 import {
   assignColumns,
   listUnknownColumns,
   type ColumnMap,
   type ColumnSelection,
 } from './assignColumns';
-import { memoizeParser } from './cellText';
 import type { CsvRow } from './csvRows';
 import { readCsvTable, type CsvColumn } from './csvTable';
 import { parseDateCell, type DateOrder } from './parseDateText';
@@ -76,7 +76,7 @@ export function* readCsvFile(
   const columnMap = assignColumns(columns, options.selection ?? {});
   assertTableIsReadable(table, columnMap, text);
 
-  const parseDate = memoizeParser(parseDateCell);
+  const parseDate = memoize(parseDateCell);
   const { inferredOrder, ambiguousDate } = yield* scanDates(rows, columnMap, parseDate);
   const unknownColumns = listUnknownColumns(columns, columnMap);
   const filledRows = repeatDates(rows, columnMap);

@@ -1,8 +1,8 @@
 import { CHOICE_VALUES, type BooleanField, type ChoiceField } from '../entries/entry';
 import { LEGACY_MAP } from '../entries/legacyValues';
 import { TRANSLATIONS } from '../i18n/translations';
+import { foldText } from '../utils/foldText';
 import {
-  foldText,
   getLookupKey,
   indexByLookupKey,
   listSynonymPairs,

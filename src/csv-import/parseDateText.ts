@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../utils/timeUnits';
-import { foldText, MAX_VALUE_LENGTH, parseDecimal } from './cellText';
+import { foldText } from '../utils/foldText';
+import { MAX_VALUE_LENGTH, parseDecimal } from './cellText';
 import { CHINESE_WEEKDAY_NAMES, CONNECTOR_WORDS, MONTH_NAMES, WEEKDAY_NAMES } from './dateWords';
 import { convertDayFraction } from './parseTimeText';
 

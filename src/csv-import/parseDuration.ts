@@ -1,6 +1,8 @@
 import { MAX_DURATION_MS } from '../entries/validateEntryDraft';
 import { MINUTE_MS, MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../utils/timeUnits';
-import { foldText, getLookupKey, MAX_VALUE_LENGTH, memoizeParser, parseDecimal } from './cellText';
+import { foldText } from '../utils/foldText';
+import { memoize } from '../utils/memoize';
+import { getLookupKey, MAX_VALUE_LENGTH, parseDecimal } from './cellText';
 
 const HOUR_WORDS = 'h|hrs?|hours?|horas?|std|stunden?|heures?';
 const MINUTE_WORDS = 'mins?|mn|minutes?|minutos?|minuten';
@@ -82,7 +84,7 @@ export function createDurationParser(
     return startsWithHours ? sumSeconds(first, second) : sumSeconds('0', first, second);
   }
 
-  return memoizeParser((text) => {
+  return memoize((text: string) => {
     const value = parseDecimal(text);
     if (value !== null) {
       return unitSeconds === null ? null : value * unitSeconds;

@@ -1,8 +1,8 @@
 import type { Shape } from '../entries/entry';
 import { TRANSLATIONS } from '../i18n/translations';
 import { memoize } from '../utils/memoize';
+import { foldText } from '../utils/foldText';
 import {
-  foldText,
   getLookupKey,
   indexByLookupKey,
   listSynonymPairs,

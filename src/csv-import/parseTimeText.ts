@@ -1,6 +1,7 @@
 import { MAX_UTC_OFFSET_MINUTES } from '../entries/recordLimits';
 import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_HOUR, SECOND_MS } from '../utils/timeUnits';
-import { foldText, MAX_VALUE_LENGTH } from './cellText';
+import { foldText } from '../utils/foldText';
+import { MAX_VALUE_LENGTH } from './cellText';
 import { DAY_PERIOD_NAMES, NOON_NAMES } from './dateWords';
 
 const NOON_HOUR = 12;

@@ -11,8 +11,9 @@ import { getNoteLength, MAX_NOTE_LENGTH } from '../entries/note';
 import { MAX_TAG_COUNT } from '../entries/tags';
 import { validateTags } from '../entries/validateEntryDraft';
 import { parseTagList, unescapeCellText } from '../import-export/csvCells';
+import { memoize } from '../utils/memoize';
 import type { ColumnMap } from './assignColumns';
-import { memoizeParser, parseDecimal } from './cellText';
+import { parseDecimal } from './cellText';
 import type { CsvColumn } from './csvTable';
 import { createChoiceParser, createFlagParser, type ValueParser } from './parseChoice';
 import { createShapeParser } from './parseShape';
@@ -88,9 +89,7 @@ function readCoordinates(row: RowReader, columns: ColumnMap): { lat: number; lng
 export function createDetailsReader(columns: ColumnMap): (row: RowReader) => EntryDetails {
   const valueColumns = VALUE_FIELDS.flatMap((field) => {
     const column = columns[field];
-    return column
-      ? { field, column, parseValue: memoizeParser(createValueParser(field, column)) }
-      : [];
+    return column ? { field, column, parseValue: memoize(createValueParser(field, column)) } : [];
   });
 
   return (row) => {

@@ -1,14 +1,15 @@
+import { memoize } from '../utils/memoize';
 import type { ColumnMap } from './assignColumns';
-import { getLookupKey, memoizeParser, splitSynonyms } from './cellText';
+import { getLookupKey, splitSynonyms } from './cellText';
 import { NO_STOOL_WORDS } from './choiceSynonyms';
 import { createFlagParser } from './parseChoice';
 import type { RowReader } from './RowReader';
 
 /** Returns a function that is false for a row which states that there was no bowel movement. */
 export function createHadStoolReader(columns: ColumnMap): (row: RowReader) => boolean {
-  const parseFlag = memoizeParser(createFlagParser('hadStool'));
+  const parseFlag = memoize(createFlagParser('hadStool'));
   const noStoolKeys = new Set(splitSynonyms(NO_STOOL_WORDS).map(getLookupKey));
-  const isNoStoolText = memoizeParser((text) => noStoolKeys.has(getLookupKey(text)));
+  const isNoStoolText = memoize((text: string) => noStoolKeys.has(getLookupKey(text)));
 
   return (row) => {
     const text = row.getText(columns.hadStool);

@@ -3,7 +3,7 @@ import type { Entry } from '../entries/entry';
 import { getDeviceUtcOffsetMinutes } from '../entries/timeOfDay';
 import { MINUTE_MS, MINUTES_PER_HOUR } from '../utils/timeUnits';
 import { escapeCellText, formatTagList } from './csvCells';
-import { buildExportRecords, type ExportRecord } from './jsonExport';
+import { createRecordBuilder, type ExportRecord } from './jsonExport';
 
 /** The last column is never read or empty, so a file that is cut within it loses nothing. */
 const COLUMNS: (keyof ExportRecord)[] = [
@@ -64,8 +64,7 @@ function buildRow(entry: Entry, record: ExportRecord, decimalSeparator: string):
  */
 export function buildCsvExport(sortedEntries: readonly Entry[], usesDecimalComma = false): string {
   const [delimiter, decimalSeparator] = usesDecimalComma ? [';', ','] : [',', '.'];
-  const rows = buildExportRecords(sortedEntries).map((record, index) =>
-    buildRow(sortedEntries[index] as Entry, record, decimalSeparator),
-  );
+  const buildRecord = createRecordBuilder(sortedEntries);
+  const rows = sortedEntries.map((entry) => buildRow(entry, buildRecord(entry), decimalSeparator));
   return `${Papa.BYTE_ORDER_MARK}${Papa.unparse([COLUMNS, ...rows], { delimiter })}\r\n`;
 }

@@ -1,23 +1,36 @@
 import type { Entry } from '../entries/entry';
-import { toEntryRecord, type EntryRecord } from '../entries/entryRecord';
+import { buildEntryRecord, type EntryRecord } from '../entries/entryRecord';
+import { selectGoldenEntries } from '../entries/goldenRank';
 import { SCHEMA_VERSION } from '../storage/schemaVersion';
-import { listGoldenIds } from './listGoldenIds';
+import { runSynchronously, type IncrementalTask } from '../utils/incrementalTask';
+
+const ENTRIES_PER_STEP = 200;
 
 export interface ExportRecord extends EntryRecord {
   isGolden: boolean;
 }
 
 /** `sortedEntries` must be the whole log, because isGolden depends on each month's other entries. */
-export function buildExportRecords(sortedEntries: readonly Entry[]): ExportRecord[] {
-  const goldenIds = listGoldenIds(sortedEntries);
-  return sortedEntries.map((entry) =>
-    Object.assign(toEntryRecord(entry), { isGolden: goldenIds.has(entry.id) }),
-  );
+export function createRecordBuilder(
+  sortedEntries: readonly Entry[],
+): (entry: Entry) => ExportRecord {
+  const goldenEntries = new Set(selectGoldenEntries(sortedEntries));
+  return (entry) => Object.assign(buildEntryRecord(entry), { isGolden: goldenEntries.has(entry) });
 }
 
-/** Returns the text of a JSON export, with one entry per line. */
-export function buildJsonExport(sortedEntries: readonly Entry[], now: number): string {
-  const lines = buildExportRecords(sortedEntries).map((record) => `    ${JSON.stringify(record)}`);
+/** The incremental form of buildJsonExport. */
+export function* serializeEntries(
+  sortedEntries: readonly Entry[],
+  now: number,
+): IncrementalTask<string> {
+  const buildRecord = createRecordBuilder(sortedEntries);
+  const lines: string[] = [];
+  for (const entry of sortedEntries) {
+    if (lines.length % ENTRIES_PER_STEP === 0) {
+      yield lines.length / sortedEntries.length;
+    }
+    lines.push(`    ${JSON.stringify(buildRecord(entry))}`);
+  }
   return [
     '{',
     '  "app": "Privy",',
@@ -28,4 +41,9 @@ export function buildJsonExport(sortedEntries: readonly Entry[], now: number): s
     '  ]',
     '}\n',
   ].join('\n');
+}
+
+/** Returns the text of a JSON export, with one entry per line. */
+export function buildJsonExport(sortedEntries: readonly Entry[], now: number): string {
+  return runSynchronously(serializeEntries(sortedEntries, now));
 }

@@ -1,7 +1,5 @@
 import type { Entry, Shape, StoolColor } from '../entries/entry';
-
-const ASCII_PATTERN = /^[\s -~]*$/;
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+import { foldText } from '../utils/foldText';
 
 export const SEARCH_SYMPTOMS = ['blood', 'mucus', 'pain', 'urgency', 'bloating'] as const;
 
@@ -22,13 +20,6 @@ export interface SearchIndex {
   entries: readonly Entry[];
   /** The folded note and tags of the entry at the same index. */
   texts: readonly string[];
-}
-
-function foldText(text: string): string {
-  const lowerCaseText = text.toLowerCase();
-  return ASCII_PATTERN.test(text)
-    ? lowerCaseText
-    : lowerCaseText.normalize('NFKD').replace(COMBINING_MARK_PATTERN, '');
 }
 
 function hasSymptom(entry: Entry, symptom: SearchSymptom): boolean {

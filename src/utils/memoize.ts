@@ -1,7 +1,5 @@
-/** Returns `compute` with an unbounded cache of its results, keyed by its argument. */
-export function memoize<Key, Value extends NonNullable<unknown>>(
-  compute: (key: Key) => Value,
-): (key: Key) => Value {
+/** Returns `compute` with an unbounded cache, keyed by its argument. An undefined result is not cached. */
+export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const valuesByKey = new Map<Key, Value>();
   return (key) => {
     let value = valuesByKey.get(key);

@@ -1,6 +1,6 @@
 import { crc32 } from '@exodus/bytes/crc.js';
 import { z } from 'zod';
-import { parseEntryRecord, toEntryRecord } from '../../entries/entryRecord';
+import { parseEntryRecord, buildEntryRecord } from '../../entries/entryRecord';
 import { RemoteError } from '../../services/RemoteConnector';
 import { getSyncShard, type RemoteEntry } from '../../services/SyncStore';
 import { logError } from '../../utils/logError';
@@ -38,7 +38,7 @@ export function buildSyncFile(
   uuid: string,
   remoteEntries: readonly RemoteEntry[],
 ): SyncFile {
-  const rows = remoteEntries.map((row) => ({ ...row, entry: toEntryRecord(row.entry) }));
+  const rows = remoteEntries.map((row) => ({ ...row, entry: buildEntryRecord(row.entry) }));
   const bytes = new TextEncoder().encode(JSON.stringify({ formatVersion: FORMAT_VERSION, rows }));
   return { name: buildFileName(shard, uuid, bytes), bytes };
 }

@@ -1,9 +1,9 @@
 import { buildEntry, TEST_NOW } from '../../../test/buildEntry';
 import { importFiles, parseText } from '../../../test/importFiles';
-import { toEntryRecord } from '../../entries/entryRecord';
+import { buildEntryRecord } from '../../entries/entryRecord';
 import { buildJsonExport } from '../jsonExport';
 
-const RECORD = toEntryRecord(buildEntry({ startAt: Date.parse('2026-03-01T08:00Z') }));
+const RECORD = buildEntryRecord(buildEntry({ startAt: Date.parse('2026-03-01T08:00Z') }));
 
 function parseRecords(entries, schemaVersion = 2) {
   return parseText(JSON.stringify({ schemaVersion, entries }));
