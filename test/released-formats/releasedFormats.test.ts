@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { InMemoryKeyValueStore } from '../../dev/fakes/InMemoryKeyValueStore';
+import { parseSyncFile } from '../../src/adapters/webdav/syncFile';
+import { compareEntries } from '../../src/entries/sortedEntries';
 import { openStores } from '../../src/storage/openStores';
 import { importFiles } from '../importFiles';
 
@@ -24,6 +26,20 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('release %s', (release) => {
       settings: stores.settingsStore.getState(),
       session: stores.sessionStore.getState().session,
     }).toMatchObject({ ...expected, unreadableMonths: [] });
+  });
+
+  it('reads the entries and tombstones of the sync files', () => {
+    const rows = Object.entries(JSON.parse(readFixture('sync-files.json')))
+      .flatMap(([name, text]) => parseSyncFile({ name, bytes: new TextEncoder().encode(text) }))
+      .map(({ entry }) => entry)
+      .sort(compareEntries);
+
+    expect(rows.filter(({ deletedAt }) => deletedAt === null)).toMatchObject(
+      expected.entries.map((entry) => ({ ...entry, syncState: 'synced' })),
+    );
+    expect(rows.filter(({ deletedAt }) => deletedAt !== null)).toMatchObject(
+      expected.tombstones.map(({ id, deletedAt }) => ({ id, deletedAt })),
+    );
   });
 
   it.each(['export.json', 'export.csv', 'export-semicolons.csv'])(
