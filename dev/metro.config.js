@@ -1,4 +1,4 @@
 const path = require('node:path');
-const { createMetroConfig } = require('../scripts/createMetroConfig');
+const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };

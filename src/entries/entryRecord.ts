@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../utils/timeUnits';
 import type { Entry } from './entry';
-import { recordSchema, type ValidRecord } from './recordSchema';
+import type { ValidRecord } from './recordSchema';
 import { computeDurationSec } from './revisions';
 import { getFirstErrorCode, validateEntryDraft, type DraftErrorCode } from './validateEntryDraft';
 
@@ -98,6 +98,8 @@ function convertToEntry(record: ValidRecord): Entry {
  * the clock: a startAt in the future is accepted.
  */
 export function parseEntryRecord(value: unknown): EntryRecordResult {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- keeps zod from loading at launch
+  const { recordSchema }: typeof import('./recordSchema') = require('./recordSchema');
   const result = recordSchema.safeParse(value);
   if (!result.success) {
     const field = result.error.issues[0]?.path[0];
