@@ -1,11 +1,12 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
 import { TAB_BAR_HEIGHT, useBottomMargin, useIsWideLayout } from './layout';
 import { Text } from './Text';
-import { createThemedStyles } from './theme';
+import { createThemedStyles, useThemeColors } from './theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -23,12 +24,22 @@ export interface TabItem {
 export function TabBar({ items }: { items: readonly TabItem[] }): ReactNode {
   const styles = useStyles();
   const isRail = useIsWideLayout();
-  const bottom = useBottomMargin();
+  const { background } = useThemeColors();
+  const paddingBottom = useBottomMargin();
   const paddingLeft = Math.max(useSafeAreaInsets().left, SPACING.md);
   return (
     <View
-      style={isRail ? [styles.railContainer, { paddingLeft }] : [styles.pillContainer, { bottom }]}
+      style={
+        isRail ? [styles.railContainer, { paddingLeft }] : [styles.pillContainer, { paddingBottom }]
+      }
     >
+      {!isRail && (
+        <LinearGradient
+          colors={[`${background}00`, background]}
+          locations={[0, 0.75]}
+          style={[StyleSheet.absoluteFill, styles.fade]}
+        />
+      )}
       <View role="tablist" style={[styles.bar, isRail ? styles.rail : styles.pill]}>
         {items.map(({ label, icon, isSelected, onPress }) => {
           const color = isSelected ? 'accentText' : 'secondaryText';
@@ -62,11 +73,15 @@ export function TabBar({ items }: { items: readonly TabItem[] }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   pillContainer: {
     position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.md,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { pointerEvents: 'none' },
   railContainer: {
     zIndex: 1,
     justifyContent: 'center',
