@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppLockProvider } from '../app-lock/AppLockProvider';
@@ -15,6 +16,7 @@ import { useServices } from '../services/useServices';
 import { SyncProvider } from '../sync/SyncProvider';
 import { EndedSessionRedirect } from '../timer/EndedSessionRedirect';
 import { DialogProvider } from '../ui/DialogProvider';
+import { UsesSystemFontContext } from '../ui/Text';
 import { ToastProvider } from '../ui/ToastProvider';
 import { logError } from '../utils/logError';
 import { RootStack } from './RootStack';
@@ -46,6 +48,7 @@ function AppContent(): ReactNode {
 
 export function RootLayout(): ReactNode {
   useDeviceLanguage();
+  const { language } = useTranslation().i18n;
   const formatters = useDeviceFormatters();
   const { fileSharer } = useServices();
 
@@ -60,9 +63,11 @@ export function RootLayout(): ReactNode {
       <KeyboardProvider>
         <StatusBar style="auto" />
         <FormattersContext value={formatters}>
-          <StoresProvider>
-            <AppContent />
-          </StoresProvider>
+          <UsesSystemFontContext value={language.startsWith('zh')}>
+            <StoresProvider>
+              <AppContent />
+            </StoresProvider>
+          </UsesSystemFontContext>
         </FormattersContext>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { FONT_FAMILIES, RADII, SPACING } from './tokens';
+import { RADII, SPACING } from './tokens';
 
 function TokenList({ tokens }: { tokens: Token[] }): ReactNode {
   return tokens.map((token, index) => <TokenView key={index} token={token as MarkedToken} />);
@@ -23,7 +23,7 @@ function TokenView({ token }: { token: MarkedToken }): ReactNode {
     case 'paragraph':
     case 'strong':
       return (
-        <Text style={token.type === 'strong' && styles.strong}>
+        <Text weight={token.type === 'strong' ? '700' : undefined}>
           <TokenList tokens={token.tokens} />
         </Text>
       );
@@ -57,7 +57,6 @@ export function MarkdownText({ markdown }: { markdown: string }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   blocks: { gap: SPACING.sm },
   heading: { marginTop: SPACING.sm },
-  strong: { fontFamily: FONT_FAMILIES.bold },
   listItem: { flexDirection: 'row', gap: 10 },
   bullet: {
     width: 6,

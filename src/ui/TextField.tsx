@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.sheet,
     color: colors.text,
-    fontFamily: FONT_FAMILIES.regular,
+    fontFamily: FONT_FAMILIES['400'],
     fontSize: 16,
   },
   multilineInput: { minHeight: 96, textAlignVertical: 'top' },

@@ -76,27 +76,29 @@ export const TWO_PANE_WIDTH = 1100;
 
 /** Android requires one font family per weight. */
 export const FONT_FAMILIES = {
-  extraLight: 'Nunito_200ExtraLight',
-  light: 'Nunito_300Light',
-  regular: 'Nunito_400Regular',
-  semiBold: 'Nunito_600SemiBold',
-  bold: 'Nunito_700Bold',
-  extraBold: 'Nunito_800ExtraBold',
+  '200': 'Nunito_200ExtraLight',
+  '300': 'Nunito_300Light',
+  '400': 'Nunito_400Regular',
+  '600': 'Nunito_600SemiBold',
+  '700': 'Nunito_700Bold',
+  '800': 'Nunito_800ExtraBold',
 };
 
+export type FontWeight = keyof typeof FONT_FAMILIES;
+
 export const TYPOGRAPHY = {
-  hero: { fontFamily: FONT_FAMILIES.extraLight, fontSize: 72, letterSpacing: -2 },
-  figure: { fontFamily: FONT_FAMILIES.light, fontSize: 32, lineHeight: 42, letterSpacing: -0.5 },
-  screenTitle: { fontFamily: FONT_FAMILIES.bold, fontSize: 21, lineHeight: 28 },
-  cardTitle: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 22 },
-  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 22 },
-  bodyStrong: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 15, lineHeight: 21 },
-  control: { fontFamily: FONT_FAMILIES.bold, fontSize: 14, lineHeight: 19 },
-  caption: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 13, lineHeight: 18 },
-  small: { fontFamily: FONT_FAMILIES.bold, fontSize: 12, lineHeight: 16 },
-  micro: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 15 },
+  hero: { fontWeight: '200', fontSize: 72, letterSpacing: -2 },
+  figure: { fontWeight: '300', fontSize: 32, lineHeight: 42, letterSpacing: -0.5 },
+  screenTitle: { fontWeight: '700', fontSize: 21, lineHeight: 28 },
+  cardTitle: { fontWeight: '700', fontSize: 16, lineHeight: 22 },
+  body: { fontWeight: '400', fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontWeight: '600', fontSize: 15, lineHeight: 21 },
+  control: { fontWeight: '700', fontSize: 14, lineHeight: 19 },
+  caption: { fontWeight: '600', fontSize: 13, lineHeight: 18 },
+  small: { fontWeight: '700', fontSize: 12, lineHeight: 16 },
+  micro: { fontWeight: '700', fontSize: 11, lineHeight: 15 },
   sectionLabel: {
-    fontFamily: FONT_FAMILIES.extraBold,
+    fontWeight: '800',
     fontSize: 12,
     lineHeight: 16,
     letterSpacing: 1.2,
