@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StorageNotice } from '../backup/StorageNotice';
+import { useStorageDamage } from '../backup/useStorageDamage';
 import type { Entry } from '../entries/entry';
 import { EntryRow } from '../entry-list/EntryRow';
 import { Card } from '../ui/Card';
@@ -21,8 +22,9 @@ interface HomeSheetProps {
 function TodayTimeline({ todayEntries, isLogEmpty }: HomeSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStorageDamaged = useStorageDamage() !== null;
   if (todayEntries.length === 0) {
-    return (
+    return isStorageDamaged ? null : (
       <Card label={t(isLogEmpty ? 'home.welcomeTitle' : 'common.today')} style={styles.emptyCard}>
         <Text>{t(isLogEmpty ? 'home.welcome' : 'home.noneToday')}</Text>
       </Card>

@@ -17,6 +17,7 @@ import { Touchable } from '../ui/Touchable';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { usePresentUndoToast } from '../ui/usePresentUndoToast';
 
+const STICKER_SIZE = 40;
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
 function useQuickLog(): (shape: Shape) => Promise<void> {
@@ -62,7 +63,7 @@ export function QuickLogRow(): ReactNode {
             onPress={() => logShape(shape)}
             style={styles.button}
           >
-            <Sticker shape={shape} color={null} size={MIN_TOUCH_SIZE} />
+            <Sticker shape={shape} color={null} size={STICKER_SIZE} />
             <Text variant="small" color="secondaryText">
               {shape}
             </Text>
@@ -77,5 +78,5 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   // At 320 wide, the seven touch targets extend equally into both margins.
   row: { flexDirection: 'row', justifyContent: 'center' },
-  button: { flexGrow: 1, alignItems: 'center' },
+  button: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, alignItems: 'center' },
 });

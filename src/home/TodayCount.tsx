@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStorageDamage } from '../backup/useStorageDamage';
 import { useNow } from '../clock/useClock';
 import { formatDuration } from '../i18n/formatDuration';
 import { useFormatters } from '../i18n/useFormatters';
@@ -20,11 +21,12 @@ export function TodayCount({ count, lastEntryAt, textColor }: TodayCountProps): 
   const { t } = useTranslation();
   const { formatWeekdayDate, formatNumber } = useFormatters();
   const now = useNow(MINUTE_MS);
+  const isStorageDamaged = useStorageDamage() !== null;
   const color = { color: textColor };
 
   function formatLastEntry(): string {
     if (lastEntryAt === undefined) {
-      return t('home.noEntries');
+      return t(isStorageDamaged ? 'backup.damage.lostTitle' : 'home.noEntries');
     }
     const elapsedMinutes = Math.floor((now - lastEntryAt) / MINUTE_MS);
     return elapsedMinutes < 1

@@ -28,6 +28,16 @@ it('shows the time since the last entry', async () => {
   expect(screen.getByText('Last one 2 h 5 min ago')).toBeOnTheScreen();
 });
 
+it('does not present an unreadable log as an empty one', async () => {
+  const services = createSeededServices({ entries: [buildEntry()] });
+  services.keyValueStore.values.set('entries/2026-03', '[{');
+
+  await renderApp({ services });
+
+  expect(screen.getByText('Part of your log couldn’t be read')).toBeOnTheScreen();
+  expect(screen.queryByText(/No entries yet|Welcome to Privy/)).toBeNull();
+});
+
 it.each([
   ['21:59', false],
   ['22:00', true],
