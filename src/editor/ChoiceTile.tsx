@@ -63,6 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   radio: { gap: 2, paddingVertical: 7, paddingHorizontal: 1 },
   checkbox: {
+    minWidth: '45%',
     maxWidth: '100%',
     flexDirection: 'row',
     gap: 6,

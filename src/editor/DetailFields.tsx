@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   CHOICE_VALUES,
   SHAPES,
@@ -11,11 +12,12 @@ import { getChoiceLabel, getShapeLabel } from '../entry-list/entryLabels';
 import { BooleanIllustration, ChoiceIllustration } from '../stickers/ChoiceIllustration';
 import { Sticker } from '../stickers/Sticker';
 import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
 import { ChoiceGrid } from './ChoiceGrid';
 import { ChoiceTile } from './ChoiceTile';
 import { useDraftValue, useUpdateDraft } from './draftStore';
 
-const STICKER_SIZE = 52;
+const STICKER_SIZE = 46;
 const ILLUSTRATION_SIZE = 44;
 
 export function ShapeCard(): ReactNode {
@@ -26,9 +28,16 @@ export function ShapeCard(): ReactNode {
   const label = t('entry.fields.shape');
   const options = SHAPES.map((shape) => ({
     value: shape,
-    label: `${shape} ${t(`entry.shapes.${shape}`)}`,
+    label: t(`entry.shapes.${shape}`),
     accessibilityLabel: getShapeLabel(shape, t),
-    picture: <Sticker shape={shape} color={color} size={STICKER_SIZE} />,
+    picture: (
+      <>
+        <Sticker shape={shape} color={color} size={STICKER_SIZE} />
+        <Text variant="small" color="secondaryText" style={styles.shapeNumber}>
+          {shape}
+        </Text>
+      </>
+    ),
   }));
   return (
     <Card label={label}>
@@ -95,3 +104,7 @@ export function BooleanTile({ field }: { field: BooleanField }): ReactNode {
     </ChoiceTile>
   );
 }
+
+const styles = StyleSheet.create({
+  shapeNumber: { position: 'absolute', top: 2, left: 5 },
+});

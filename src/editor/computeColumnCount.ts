@@ -1,4 +1,4 @@
-const MIN_CELL_WIDTH = 68;
+const MIN_CELL_WIDTH = 62;
 const CELL_PADDING = 10;
 /** The mean advance of a letter in a tile's label at font scale 1. */
 const CHARACTER_WIDTH = 6.1;

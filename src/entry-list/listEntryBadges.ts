@@ -38,7 +38,7 @@ export function listEntryBadges(entry: Entry, t: TFunction, formatters: Formatte
     ...createBadges('neutral', [
       localTimeLabel,
       getValueLabel('color'),
-      getValueLabel('amount'),
+      getFieldAndValueLabel('amount'),
       getValueLabel('feeling'),
       getFieldAndValueLabel('odor'),
       getBooleanLabel('stickyToilet'),

@@ -25,9 +25,9 @@ export function ChartLabel({
   align = 'center',
   color = 'secondaryText',
 }: ChartLabelProps): ReactNode {
-  const left = align === 'center' ? x - BOX_WIDTH / 2 : x;
+  const position = align === 'center' ? { left: x - BOX_WIDTH / 2, width: BOX_WIDTH } : { left: x };
   return (
-    <View style={[styles.box, { left, top: y - CHART_LABEL_HEIGHT / 2 }]}>
+    <View style={[styles.box, position, { top: y - CHART_LABEL_HEIGHT / 2 }]}>
       <Text variant="micro" color={color} align={align} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {text}
       </Text>
@@ -38,7 +38,6 @@ export function ChartLabel({
 const styles = StyleSheet.create({
   box: {
     position: 'absolute',
-    width: BOX_WIDTH,
     height: CHART_LABEL_HEIGHT,
     justifyContent: 'center',
   },

@@ -25,7 +25,7 @@ function EntryPreviewRow({ entry }: { entry: Entry }): ReactNode {
   const { t, formatters } = useTextContext();
   const dateTime = formatters.formatDateTime(entry.startAt);
   const duration = entry.durationSec === null ? null : formatDuration(entry.durationSec, t);
-  const details = [getShapeLabel(entry.shape, t), duration].filter(Boolean).join(', ');
+  const details = [getShapeLabel(entry.shape, t), duration].filter(Boolean).join(' · ');
   return (
     <Touchable
       role="button"

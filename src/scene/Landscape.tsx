@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { IdleMotion } from './IdleMotion';
 import type { DayPeriod } from './skies';
@@ -14,22 +15,22 @@ const CLOUD_PATH =
   'M14 30 C3 30 3 16 14 16 C15 4 33 1 39 11 C47 7 56 12 55 19 C65 18 66 30 56 30 Z';
 
 const STARS = [
-  { x: '6%', y: '9%', radius: 1.1 },
-  { x: '31%', y: '5%', radius: 0.9 },
-  { x: '47%', y: '12%', radius: 1.4 },
-  { x: '60%', y: '7%', radius: 1 },
-  { x: '62%', y: '20%', radius: 1.2 },
-  { x: '78%', y: '10%', radius: 1.5 },
-  { x: '95%', y: '16%', radius: 1 },
+  { x: '6%', y: '2%', radius: 1.1 },
+  { x: '31%', y: '1%', radius: 0.9 },
+  { x: '45%', y: '3%', radius: 1.4 },
+  { x: '60%', y: '3%', radius: 1 },
+  { x: '19%', y: '4%', radius: 1.2 },
+  { x: '72%', y: '1%', radius: 1.5 },
+  { x: '96%', y: '4%', radius: 1 },
   { x: '96%', y: '40%', radius: 1.3 },
   { x: '2%', y: '36%', radius: 1 },
 ];
 
 const LIGHT_POSITIONS: Record<DayPeriod, ViewStyle> = {
-  morning: { right: 4, top: '11%' },
-  afternoon: { right: 4, top: '7%' },
+  morning: { right: 4, top: 0 },
+  afternoon: { right: 4, top: -18 },
   evening: { right: -14, bottom: 82 },
-  night: { right: 4, top: '8%' },
+  night: { right: 4, top: -14 },
 };
 
 function SunOrMoon({ sky }: { sky: Sky }): ReactNode {
@@ -75,6 +76,7 @@ function Cloud({ sky }: { sky: Sky }): ReactNode {
 
 /** The sky and two hills, filling the parent. */
 export const Landscape = memo(function Landscape({ sky }: { sky: Sky }): ReactNode {
+  const { top } = useSafeAreaInsets();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.landscape]}>
       <LinearGradient
@@ -82,8 +84,10 @@ export const Landscape = memo(function Landscape({ sky }: { sky: Sky }): ReactNo
         locations={[0, 0.55, 0.9]}
         style={StyleSheet.absoluteFill}
       />
-      <SunOrMoon sky={sky} />
-      {sky.period === 'night' ? <Stars color={sky.text} /> : <Cloud sky={sky} />}
+      <View style={[StyleSheet.absoluteFill, { top }]}>
+        <SunOrMoon sky={sky} />
+        {sky.period === 'night' ? <Stars color={sky.text} /> : <Cloud sky={sky} />}
+      </View>
       <Svg
         width="100%"
         height={140}
@@ -101,6 +105,6 @@ export const Landscape = memo(function Landscape({ sky }: { sky: Sky }): ReactNo
 const styles = StyleSheet.create({
   landscape: { overflow: 'hidden', pointerEvents: 'none' },
   layer: { position: 'absolute' },
-  cloud: { right: 84, top: '17%' },
+  cloud: { right: 64, top: 34 },
   hills: { bottom: 0 },
 });

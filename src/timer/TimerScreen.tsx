@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { ActiveSession } from '../entries/activeSession';
 import { useFormatters } from '../i18n/useFormatters';
@@ -25,11 +25,15 @@ import { ElapsedTime } from './ElapsedTime';
 import { finishTimer } from './sessionActions';
 import { useConfirmedDiscard } from './useConfirmedDiscard';
 
+/** In a shorter window the illustration shrinks, so that Done and Discard need no scrolling. */
+const TALL_WINDOW_MIN_HEIGHT = 640;
+
 function TimerScene({ startAt }: { startAt: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const sky = useSky();
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_MIN_HEIGHT;
   const textColor = { color: sky.text };
   return (
     <View style={styles.scene}>
@@ -50,7 +54,7 @@ function TimerScene({ startAt }: { startAt: number }): ReactNode {
           {t('timer.startedAt', { time: formatTime(startAt) })}
         </Text>
       </View>
-      <SpotIllustration name="timer" width={200} />
+      <SpotIllustration name="timer" width={isTallWindow ? 200 : 120} />
     </View>
   );
 }
@@ -116,7 +120,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.screen,
-    paddingBottom: 60,
   },
   elapsedTime: { alignSelf: 'stretch' },
   sheet: {
