@@ -18,7 +18,7 @@ export interface Formatters {
   formatWeekdayDate: FormatTimestamp;
   /** Thu, Jan 7, 2027 */
   formatFullDate: FormatTimestamp;
-  /** January 2027 */
+  /** January 2027, capitalised for use as a heading. */
   formatMonthYear: FormatTimestamp;
   /** Jan */
   formatMonth: FormatTimestamp;
@@ -26,6 +26,10 @@ export interface Formatters {
   formatWeekday: FormatTimestamp;
   /** 1,234.5, with at most one decimal. */
   formatNumber: (value: number) => string;
+}
+
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** With a null `uses24HourClock`, the locale selects the clock. */
@@ -42,9 +46,11 @@ export function createFormatters(locale: string, uses24HourClock: boolean | null
   const hourOptions: Intl.DateTimeFormatOptions = { hour: 'numeric' };
   if (uses24HourClock !== null) {
     hourOptions.hourCycle = uses24HourClock ? 'h23' : 'h12';
+    hourOptions.hour = uses24HourClock ? '2-digit' : 'numeric';
   }
   const timeOptions = { ...hourOptions, minute: '2-digit' } as const;
   const dateOptions = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+  const formatMonthYear = createDateFormat({ year: 'numeric', month: 'long' });
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
 
   return {
@@ -56,7 +62,7 @@ export function createFormatters(locale: string, uses24HourClock: boolean | null
     formatMonthDay: createDateFormat({ month: 'short', day: 'numeric' }),
     formatWeekdayDate: createDateFormat({ weekday: 'long', month: 'long', day: 'numeric' }),
     formatFullDate: createDateFormat({ ...dateOptions, weekday: 'short' }),
-    formatMonthYear: createDateFormat({ year: 'numeric', month: 'long' }),
+    formatMonthYear: (timestamp) => capitalizeText(formatMonthYear(timestamp)),
     formatMonth: createDateFormat({ month: 'short' }),
     formatWeekday: createDateFormat({ weekday: 'short' }),
     formatNumber: (value) => numberFormat.format(value),

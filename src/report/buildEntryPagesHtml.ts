@@ -9,7 +9,7 @@ import { estimateLineCount, getRowHeight, paginateRows } from './pagination';
 
 const FLAG_MARKER = '●';
 /** The marker's column, then the columns of buildEntryTable without the note. */
-const COLUMN_PERCENTAGES = [2, 11, 8.5, 8, 13.5, 9.5, 19, 17.5, 11];
+const COLUMN_PERCENTAGES = [2, 12.5, 8.5, 8, 13.5, 10.5, 18, 17, 10];
 /** A note has its own row, which starts below the column at this index. */
 const NOTE_COLUMN_INDEX = 2;
 /** The height in CSS pixels of a page's title and column headers, plus a margin of error. */

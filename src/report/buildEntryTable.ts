@@ -37,13 +37,13 @@ function createTimeCell({ t, formatters, escapeText }: CellContext): FormatCell 
   };
 }
 
-function combineCells(formatParts: readonly FormatCell[]): FormatCell {
+function combineCells(separator: string, formatParts: readonly FormatCell[]): FormatCell {
   return (entry) => {
     let text = '';
     for (const formatPart of formatParts) {
       const part = formatPart(entry);
       if (part !== '') {
-        text = text === '' ? part : `${text}; ${part}`;
+        text = text === '' ? part : text + separator + part;
       }
     }
     return text;
@@ -78,6 +78,7 @@ function listColumns(context: CellContext): [title: string, formatCell: FormatCe
     const label = escapeText(t(`entry.fields.${field}`));
     return (entry) => (entry[field] ? label : '');
   }
+  const separator = escapeText(t('common.listSeparator'));
   const escapeTag = memoize(escapeText);
 
   const columns: [string, FormatCell][] = [
@@ -103,7 +104,7 @@ function listColumns(context: CellContext): [title: string, formatCell: FormatCe
     ],
     [
       t('report.table.symptoms'),
-      combineCells([
+      combineCells(separator, [
         createBooleanCell('blood'),
         createBooleanCell('mucus'),
         ...(['pain', 'urgency', 'bloating', 'feeling'] as const).map(createChoiceCell),
@@ -111,12 +112,12 @@ function listColumns(context: CellContext): [title: string, formatCell: FormatCe
     ],
     [
       t('report.table.details'),
-      combineCells([
+      combineCells(separator, [
         ...(['amount', 'odor', 'placeGroup'] as const).map(createChoiceCell),
         createBooleanCell('stickyToilet'),
       ]),
     ],
-    [t('entry.fields.tags'), (entry) => entry.tags.map(escapeTag).join('; ')],
+    [t('entry.fields.tags'), (entry) => entry.tags.map(escapeTag).join(separator)],
   ];
   if (includesNotes) {
     columns.push([t('entry.fields.note'), ({ note }) => note && escapeText(note)]);

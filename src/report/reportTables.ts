@@ -115,7 +115,7 @@ function formatFlagDates(entries: readonly Entry[], { t, formatDay }: SummaryCon
       const date = preventLineBreaks(formatDay(dayStart));
       return entryCount === 1 ? date : t('report.document.repeatedDate', { date, entryCount });
     })
-    .join('; ');
+    .join(t('common.listSeparator'));
   const omittedCount = days.length - MAX_FLAG_DATE_COUNT;
   return omittedCount > 0
     ? t('report.document.earlierDays', { dates, count: omittedCount })

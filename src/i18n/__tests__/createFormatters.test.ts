@@ -18,3 +18,7 @@ it('prefers uses24HourClock to the clock of the locale', () => {
 it('formats a number with the separators of the locale', () => {
   expect(createFormatters('de-DE', null).formatNumber(1234.56)).toBe('1.234,6');
 });
+
+it('capitalises the month heading of a language with lower-case months', () => {
+  expect(createFormatters('fr-FR', null).formatMonthYear(timestamp)).toBe('Mars 2026');
+});

@@ -2,6 +2,7 @@ import { TRANSLATIONS } from '../translations';
 import { listStrings } from './listStrings';
 
 const PLURAL_SUFFIX_PATTERN = /_(one|other)$/;
+const OPTIONAL_SUFFIX = '_zero';
 const englishStrings = listStrings(TRANSLATIONS.en);
 
 /** Returns the placeholders and the Markdown headings, bullets and paragraph breaks of `text`. */
@@ -13,7 +14,9 @@ function getStructure(text) {
 }
 
 describe.each(['es', 'pt', 'de', 'fr', 'zh'])('the %s translation', (language) => {
-  const textsByKey = new Map(listStrings(TRANSLATIONS[language]));
+  const textsByKey = new Map(
+    listStrings(TRANSLATIONS[language]).filter(([key]) => !key.endsWith(OPTIONAL_SUFFIX)),
+  );
   const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
   const sourceStrings = englishStrings.filter(([key]) =>
     pluralCategories.includes(PLURAL_SUFFIX_PATTERN.exec(key)?.[1] ?? 'other'),
