@@ -10,7 +10,6 @@ export default defineConfig({
   // The first page load waits for Metro to build the bundle.
   timeout: 240_000,
   expect: { timeout: 20_000 },
-  workers: 1,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${PORT}`,

@@ -11,6 +11,13 @@ const SIZES = (process.env.SIZES ?? '390x844,360x640').split(',');
 const THEMES = (process.env.THEMES ?? 'light,dark').split(',');
 const LOCALES = (process.env.LOCALES ?? 'en-US').split(',');
 
+function areImagesLoaded() {
+  return [...document.images].every((image) => {
+    image.loading = 'eager';
+    return image.complete;
+  });
+}
+
 async function emulateSafeArea(page, height) {
   const client = await page.context().newCDPSession(page);
   const insets = height >= NOTCHED_MIN_HEIGHT ? { top: 47, bottom: 34 } : { top: 24, bottom: 0 };
@@ -51,8 +58,9 @@ export function defineScreenshot(
           for (const colorScheme of THEMES) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+            await page.waitForFunction(areImagesLoaded);
             await page.screenshot({
-              style: '.__expo_fast_refresh { display: none !important }',
+              style: '.__expo_fast_refresh, [aria-label="Dev menu"] { display: none !important }',
               path: path.join(OUTPUT_DIRECTORY, `${name}_${locale}_${size}_${colorScheme}.png`),
             });
           }

@@ -1,5 +1,5 @@
 import { clickButton } from '../pageActions';
-import { defineScreenshot, scrollContent } from './defineScreenshot';
+import { defineScreenshot } from './defineScreenshot';
 
 async function runTimer(page, t, duration) {
   await clickButton(page, t('home.start'));
@@ -10,7 +10,8 @@ async function runTimer(page, t, duration) {
 async function openTimedEditor(page, t) {
   await runTimer(page, t, '01:30');
   await clickButton(page, t('common.done'));
-  await page.getByRole('radio').nth(3).click();
+  // click() scrolls while it waits for the card's entrance animation.
+  await page.getByRole('radio').nth(3).dispatchEvent('click');
 }
 
 defineScreenshot('timer', { prepare: (page, t) => runTimer(page, t, '02:34') });
@@ -20,14 +21,13 @@ defineScreenshot('timer-long', {
 });
 defineScreenshot('editor', { prepare: openTimedEditor });
 
-for (const [name, distance] of [
-  ['details', 700],
-  ['place', 1500],
-  ['tags', 9000],
-]) {
-  defineScreenshot(`editor-${name}`, {
+for (const field of ['color', 'feeling', 'bloating', 'placeGroup', 'urgency', 'tags']) {
+  defineScreenshot(`editor-${field}`, {
     url: '/entry/new',
-    prepare: (page) => scrollContent(page, distance),
+    prepare: (page, t) =>
+      page
+        .getByRole('heading', { name: t(`entry.fields.${field}`), exact: true })
+        .evaluate((heading) => heading.parentElement.scrollIntoView()),
   });
 }
 
