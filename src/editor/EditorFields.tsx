@@ -6,6 +6,7 @@ import type { DraftErrors } from '../entries/validateEntryDraft';
 import { ConflictCard } from '../sync/ConflictCard';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/Chip';
+import { DeferredContent } from '../ui/DeferredContent';
 import { FormContent } from '../ui/ScrollContent';
 import { BooleanTile, ChoiceCard, ShapeCard } from './DetailFields';
 import { NoteCard } from './NoteCard';
@@ -54,28 +55,30 @@ export const EditorFields = memo(function EditorFields({
         <TimesCard />
       </View>
       <ChoiceCard field="color" />
-      <ChoiceCard field="amount" />
-      <ChoiceCard field="feeling" />
-      <ChoiceCard field="odor" />
-      <ChoiceCard field="bloating" />
-      <Card label={t('editor.noticed')}>
-        <ChipGroup>
-          <BooleanTile field="blood" />
-          <BooleanTile field="stickyToilet" />
-        </ChipGroup>
-      </Card>
-      <PlaceCard />
-      <View onLayout={(event) => recordOffset('note', event)}>
-        <NoteCard />
-      </View>
-      <ChoiceCard field="urgency" />
-      <ChoiceCard field="pain" />
-      <Card label={t('editor.alsoNoticed')}>
-        <BooleanTile field="mucus" />
-      </Card>
-      <View onLayout={(event) => recordOffset('tags', event)}>
-        <TagsCard />
-      </View>
+      <DeferredContent>
+        <ChoiceCard field="amount" />
+        <ChoiceCard field="feeling" />
+        <ChoiceCard field="odor" />
+        <ChoiceCard field="bloating" />
+        <Card label={t('editor.noticed')}>
+          <ChipGroup>
+            <BooleanTile field="blood" />
+            <BooleanTile field="stickyToilet" />
+          </ChipGroup>
+        </Card>
+        <PlaceCard />
+        <View onLayout={(event) => recordOffset('note', event)}>
+          <NoteCard />
+        </View>
+        <ChoiceCard field="urgency" />
+        <ChoiceCard field="pain" />
+        <Card label={t('editor.alsoNoticed')}>
+          <BooleanTile field="mucus" />
+        </Card>
+        <View onLayout={(event) => recordOffset('tags', event)}>
+          <TagsCard />
+        </View>
+      </DeferredContent>
     </FormContent>
   );
 });

@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DeferredContent } from '../ui/DeferredContent';
 import { useIsWideLayout } from '../ui/layout';
 import { SPACING } from '../ui/tokens';
 
@@ -12,9 +13,12 @@ export function CardColumn({ children }: { children: ReactNode }): ReactNode {
   return <View style={[styles.stack, useIsWideLayout() && styles.column]}>{children}</View>;
 }
 
-/** Renders after the rest of the screen, so that cards below the fold do not delay a tap's result. */
 export function DeferredCardColumn({ children }: { children: ReactNode }): ReactNode {
-  return <CardColumn>{useDeferredValue(children, null)}</CardColumn>;
+  return (
+    <CardColumn>
+      <DeferredContent>{children}</DeferredContent>
+    </CardColumn>
+  );
 }
 
 const styles = StyleSheet.create({
