@@ -36,7 +36,7 @@ export function TodayCount({ count, lastEntryAt, textColor }: TodayCountProps): 
 
   return (
     <View>
-      <SectionLabel style={color}>{formatWeekdayDate(now)}</SectionLabel>
+      <SectionLabel style={[styles.date, color]}>{formatWeekdayDate(now)}</SectionLabel>
       <View
         accessible
         role="summary"
@@ -58,6 +58,8 @@ export function TodayCount({ count, lastEntryAt, textColor }: TodayCountProps): 
 }
 
 const styles = StyleSheet.create({
+  // A long date wraps before it reaches the sun or the moon.
+  date: { marginRight: 72 },
   countRow: {
     flexDirection: 'row',
     alignItems: 'baseline',

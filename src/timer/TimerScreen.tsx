@@ -16,7 +16,7 @@ import { IconButton } from '../ui/IconButton';
 import { useBottomMargin } from '../ui/layout';
 import { navigateBack } from '../ui/navigateBack';
 import { SectionLabel } from '../ui/SectionLabel';
-import { SpotIllustration } from '../ui/SpotIllustration';
+import { SPOT_ASPECT_RATIO, SpotIllustration } from '../ui/SpotIllustration';
 import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
@@ -25,15 +25,18 @@ import { ElapsedTime } from './ElapsedTime';
 import { finishTimer } from './sessionActions';
 import { useConfirmedDiscard } from './useConfirmedDiscard';
 
-/** In a shorter window the illustration shrinks, so that Done and Discard need no scrolling. */
-const TALL_WINDOW_MIN_HEIGHT = 640;
+/** The height that the clock and the controls need. The illustration gets the remainder. */
+const RESERVED_HEIGHT = 480;
+const MAX_ILLUSTRATION_WIDTH = 200;
+/** The largest scale at which 3:59:59 fits a window that is 320 wide. */
+const MAX_CLOCK_FONT_SCALE = 1.2;
 
 function TimerScene({ startAt }: { startAt: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const sky = useSky();
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_MIN_HEIGHT;
+  const spareHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const textColor = { color: sky.text };
   return (
     <View style={styles.scene}>
@@ -47,6 +50,7 @@ function TimerScene({ startAt }: { startAt: number }): ReactNode {
         <ElapsedTime
           startAt={startAt}
           variant="hero"
+          maxFontSizeMultiplier={MAX_CLOCK_FONT_SCALE}
           align="center"
           style={[styles.elapsedTime, textColor]}
         />
@@ -54,7 +58,12 @@ function TimerScene({ startAt }: { startAt: number }): ReactNode {
           {t('timer.startedAt', { time: formatTime(startAt) })}
         </Text>
       </View>
-      <SpotIllustration name="timer" width={isTallWindow ? 200 : 120} />
+      {spareHeight > 0 && (
+        <SpotIllustration
+          name="timer"
+          width={Math.min(MAX_ILLUSTRATION_WIDTH, spareHeight * SPOT_ASPECT_RATIO)}
+        />
+      )}
     </View>
   );
 }
@@ -64,14 +73,17 @@ function TimerControls({ session }: { session: ActiveSession }): ReactNode {
   const styles = useStyles();
   const stores = useStores();
   const paddingBottom = useBottomMargin();
+  const isShortWindow = useWindowDimensions().height < RESERVED_HEIGHT;
   const discardSession = useConfirmedDiscard();
   const handleDone = useAsyncAction(() => finishTimer(stores, session.id, Date.now()));
   return (
     <View style={[styles.sheet, { paddingBottom }]}>
-      <View style={styles.controls}>
-        <Text variant="caption" color="secondaryText" align="center">
-          {t('timer.hint')}
-        </Text>
+      <View style={[styles.controls, isShortWindow && styles.controlRow]}>
+        {!isShortWindow && (
+          <Text variant="caption" color="secondaryText" align="center" style={styles.hint}>
+            {t('timer.hint')}
+          </Text>
+        )}
         <Button
           label={t('common.done')}
           icon={Check}
@@ -132,5 +144,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   controls: { width: '100%', maxWidth: 440, gap: SPACING.sm },
-  doneButton: { minHeight: 64, marginTop: SPACING.sm },
+  controlRow: { flexDirection: 'row-reverse' },
+  hint: { marginBottom: SPACING.sm },
+  doneButton: { flexGrow: 1, minHeight: 64 },
 }));

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-const ASPECT_RATIO = 4 / 3;
+export const SPOT_ASPECT_RATIO = 4 / 3;
 
 const SOURCES = {
   backup: require('../../assets/illustrations/spots/backup.svg'),
@@ -34,7 +34,7 @@ export function SpotIllustration({
       <Image
         source={SOURCES[name]}
         contentFit="contain"
-        style={{ width, height: width / ASPECT_RATIO }}
+        style={{ width, height: width / SPOT_ASPECT_RATIO }}
       />
     </View>
   );
