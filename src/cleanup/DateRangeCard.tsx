@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { getDayRange, getDayStart, type TimeRange } from '../entries/days';
 import { useServices } from '../services/useServices';
 import { Card } from '../ui/Card';
-import { Chip, ChipGroup } from '../ui/Chip';
-import { Text } from '../ui/Text';
-import { SPACING } from '../ui/tokens';
+import { FieldRow } from '../ui/FieldRow';
+import { RadioChips } from '../ui/RadioChips';
 import { RANGE_PRESETS, type RangePreset } from './rangePresets';
 
 interface DateRangeCardProps {
@@ -43,35 +41,20 @@ export function DateRangeCard({
   ];
   return (
     <Card>
-      <View role="radiogroup" aria-label={t('insights.period')}>
-        <ChipGroup>
-          {RANGE_PRESETS.map((preset) => (
-            <Chip
-              key={preset}
-              role="radio"
-              label={t(`cleanup.range.presets.${preset}`)}
-              isSelected={preset === selectedPreset}
-              onPress={() => onSelectPreset(preset)}
-            />
-          ))}
-        </ChipGroup>
-      </View>
+      <RadioChips
+        label={t('insights.period')}
+        options={RANGE_PRESETS.map((value) => ({
+          value,
+          label: t(`cleanup.range.presets.${value}`),
+        }))}
+        selectedValue={selectedPreset}
+        onSelect={onSelectPreset}
+      />
       {fields.map((field) => (
-        <View key={field.label} style={styles.row}>
-          <Text variant="bodyStrong">{field.label}</Text>
+        <FieldRow key={field.label} label={field.label}>
           <DateTimeField mode="date" {...field} />
-        </View>
+        </FieldRow>
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
-});

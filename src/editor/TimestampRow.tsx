@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/useServices';
 import { ChipGroup } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
-import { Text } from '../ui/Text';
+import { FieldRow } from '../ui/FieldRow';
 import { useFieldError } from './useFieldError';
 
 interface TimestampRowProps {
@@ -25,10 +25,7 @@ export function TimestampRow({
   const errorMessage = useFieldError(`${boundary}At`);
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        <Text variant="bodyStrong" style={styles.label}>
-          {t(`entry.fields.${boundary}At`)}
-        </Text>
+      <FieldRow label={t(`entry.fields.${boundary}At`)}>
         <ChipGroup>
           <DateTimeField
             mode="date"
@@ -43,7 +40,7 @@ export function TimestampRow({
             onChange={onPickTime}
           />
         </ChipGroup>
-      </View>
+      </FieldRow>
       <FieldError message={errorMessage} />
     </View>
   );
@@ -51,12 +48,4 @@ export function TimestampRow({
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 6,
-  },
-  label: { minWidth: 52 },
 });
