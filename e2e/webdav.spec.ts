@@ -13,7 +13,7 @@ import { startRcloneServer } from './rcloneServer';
 let server;
 let devices;
 
-function connect(overrides = {}) {
+function openConnection(overrides = {}) {
   return connectToServer(server.fetch, { ...server.credentials, ...overrides });
 }
 
@@ -43,8 +43,11 @@ test.afterEach(async () => {
   await server.stopServer();
 });
 
-defineBackupTargetContract({ test, expect }, () => connect().backupTarget);
-defineSyncStoreContract({ test, expect }, () => [connect().syncStore, connect().syncStore]);
+defineBackupTargetContract({ test, expect }, () => openConnection().backupTarget);
+defineSyncStoreContract({ test, expect }, () => [
+  openConnection().syncStore,
+  openConnection().syncStore,
+]);
 
 test('a sync with nothing to do is one request, after a restart too', async () => {
   const phone = await createDevice(buildSampleLog('typicalYear', TEST_NOW));
@@ -97,16 +100,19 @@ test('the details and the time of a deleted entry leave the server', async () =>
 });
 
 test('names a wrong password', () =>
-  expectErrorCode(connect({ password: 'mistyped' }), 'wrongPassword'));
+  expectErrorCode(openConnection({ password: 'mistyped' }), 'wrongPassword'));
 
 test('names a directory that does not exist', () =>
-  expectErrorCode(connect({ address: `${server.credentials.address}missing/` }), 'notFound'));
+  expectErrorCode(
+    openConnection({ address: `${server.credentials.address}missing/` }),
+    'notFound',
+  ));
 
 test('names a read-only server', async () => {
   await server.stopServer();
   server = await startRcloneServer(['--read-only']);
 
-  await expectErrorCode(connect(), 'forbidden');
+  await expectErrorCode(openConnection(), 'forbidden');
 });
 
 for (const [code, handleRequest] of Object.entries({
@@ -119,6 +125,6 @@ for (const [code, handleRequest] of Object.entries({
     await once(webServer, 'listening');
     const address = `http://127.0.0.1:${webServer.address().port}/`;
 
-    await expectErrorCode(connect({ address }), code).finally(() => webServer.close());
+    await expectErrorCode(openConnection({ address }), code).finally(() => webServer.close());
   });
 }

@@ -5,7 +5,7 @@ import { selectEntriesInRange } from '../entries/sortedEntries';
 import type { Formatters } from '../i18n/createFormatters';
 import { buildMarkdownEntryTable } from '../report/buildMarkdownEntryTable';
 import type { IncrementalTask } from '../utils/incrementalTask';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 
 export interface MarkdownLocale {
   t: TFunction;
@@ -20,7 +20,7 @@ export function* buildBackupMarkdown(
 ): IncrementalTask<string> {
   const count = sortedEntries.length;
   // Intl calls are slow on a phone, and all months share the same 1,440 times of day.
-  const formatWallClockTime = memoize(formatters.formatWallClockTime);
+  const formatWallClockTime = memoizeFunction(formatters.formatWallClockTime);
   const tableOptions = {
     t,
     formatters: { ...formatters, formatWallClockTime },

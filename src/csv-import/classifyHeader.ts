@@ -1,6 +1,6 @@
 import { TRANSLATIONS } from '../i18n/translations';
 import { foldText } from '../utils/foldText';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 import { indexByLookupKey, listSynonymPairs, MAX_VALUE_LENGTH, splitSynonyms } from './cellText';
 import {
   CHINESE_HEADER_STOP_WORDS,
@@ -52,7 +52,7 @@ export function createHeaderClassifier(): ClassifyHeader {
     return new Set(kinds).size === 1 ? kinds[0] : undefined;
   }
 
-  return memoize((header: string) => {
+  return memoizeFunction((header: string) => {
     if (header.length > MAX_VALUE_LENGTH) {
       return undefined;
     }

@@ -3,7 +3,7 @@ import type { LegacyValue } from '../entries/note';
 import { ImportError, MAX_ROW_COUNT } from '../import-export/ImportError';
 import { parseRows, type ParsedRows, type RowFailure } from '../import-export/parsedRows';
 import type { IncrementalTask } from '../utils/incrementalTask';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 import {
   assignColumns,
   listUnknownColumns,
@@ -76,7 +76,7 @@ export function* readCsvFile(
   const columnMap = assignColumns(columns, options.selection ?? {});
   assertTableIsReadable(table, columnMap, text);
 
-  const parseDate = memoize(parseDateCell);
+  const parseDate = memoizeFunction(parseDateCell);
   const { inferredOrder, ambiguousDate } = yield* scanDates(rows, columnMap, parseDate);
   const unknownColumns = listUnknownColumns(columns, columnMap);
   const filledRows = repeatDates(rows, columnMap);

@@ -1,7 +1,7 @@
 import { MAX_DURATION_MS } from '../entries/validateEntryDraft';
 import { MINUTE_MS, MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../utils/timeUnits';
 import { foldText } from '../utils/foldText';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 import { getLookupKey, MAX_VALUE_LENGTH, parseDecimal } from './cellText';
 
 const HOUR_WORDS = 'h|hrs?|hours?|horas?|std|stunden?|heures?';
@@ -84,7 +84,7 @@ export function createDurationParser(
     return startsWithHours ? sumSeconds(first, second) : sumSeconds('0', first, second);
   }
 
-  return memoize((text: string) => {
+  return memoizeFunction((text: string) => {
     const value = parseDecimal(text);
     if (value !== null) {
       return unitSeconds === null ? null : value * unitSeconds;

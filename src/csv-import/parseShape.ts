@@ -1,6 +1,6 @@
 import type { Shape } from '../entries/entry';
 import { TRANSLATIONS } from '../i18n/translations';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 import { foldText } from '../utils/foldText';
 import {
   getLookupKey,
@@ -72,7 +72,7 @@ export function createShapeParser(): ValueParser<Shape> {
       .map(([shape, label]): [string, string] => [label, shape]),
   ];
   const shapesByKey = indexByLookupKey(pairs);
-  const getDescriptionWords = memoize((shape: Shape) => {
+  const getDescriptionWords = memoizeFunction((shape: Shape) => {
     const descriptions = pairs.filter(([, other]) => Number(other) === shape).map(([text]) => text);
     return new Set(listWords([FILLER_WORDS, ...descriptions].join(' ')));
   });

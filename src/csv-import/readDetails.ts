@@ -11,7 +11,7 @@ import { getNoteLength, MAX_NOTE_LENGTH } from '../entries/note';
 import { MAX_TAG_COUNT } from '../entries/tags';
 import { validateTags } from '../entries/validateEntryDraft';
 import { parseTagList, unescapeCellText } from '../import-export/csvCells';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 import type { ColumnMap } from './assignColumns';
 import { parseDecimal } from './cellText';
 import type { CsvColumn } from './csvTable';
@@ -89,7 +89,9 @@ function readCoordinates(row: RowReader, columns: ColumnMap): { lat: number; lng
 export function createDetailsReader(columns: ColumnMap): (row: RowReader) => EntryDetails {
   const valueColumns = VALUE_FIELDS.flatMap((field) => {
     const column = columns[field];
-    return column ? { field, column, parseValue: memoize(createValueParser(field, column)) } : [];
+    return column
+      ? { field, column, parseValue: memoizeFunction(createValueParser(field, column)) }
+      : [];
   });
 
   return (row) => {

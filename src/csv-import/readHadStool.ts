@@ -1,4 +1,4 @@
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 import type { ColumnMap } from './assignColumns';
 import { getLookupKey, splitSynonyms } from './cellText';
 import { NO_STOOL_WORDS } from './choiceSynonyms';
@@ -7,9 +7,9 @@ import type { RowReader } from './RowReader';
 
 /** Returns a function that is false for a row which states that there was no bowel movement. */
 export function createHadStoolReader(columns: ColumnMap): (row: RowReader) => boolean {
-  const parseFlag = memoize(createFlagParser('hadStool'));
+  const parseFlag = memoizeFunction(createFlagParser('hadStool'));
   const noStoolKeys = new Set(splitSynonyms(NO_STOOL_WORDS).map(getLookupKey));
-  const isNoStoolText = memoize((text: string) => noStoolKeys.has(getLookupKey(text)));
+  const isNoStoolText = memoizeFunction((text: string) => noStoolKeys.has(getLookupKey(text)));
 
   return (row) => {
     const text = row.getText(columns.hadStool);

@@ -1,6 +1,6 @@
 import type { RowFailure } from '../import-export/parsedRows';
 import { DAY_MS, HOUR_MS } from '../utils/timeUnits';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 import type { ColumnMap } from './assignColumns';
 import { parseDecimal } from './cellText';
 import type { CsvColumn } from './csvTable';
@@ -55,7 +55,7 @@ export function parseDateTime(
 /** Returns a parser for a column of times, which may be day fractions or repeat the date. */
 export function createTimeParser(column?: CsvColumn): (text: string) => TimeOfDay | null {
   const hasDayFractions = column?.samples.some((text) => DAY_FRACTION_PATTERN.test(text));
-  return memoize((text: string) => {
+  return memoizeFunction((text: string) => {
     const fraction = hasDayFractions ? parseDecimal(text) : null;
     if (fraction !== null) {
       return fraction >= 0 && fraction < 1 ? convertDayFraction(fraction) : null;

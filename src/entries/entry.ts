@@ -1,8 +1,8 @@
 export const SHAPES = [1, 2, 3, 4, 5, 6, 7] as const;
 export const COLORS = ['brown', 'darkBrown', 'yellow', 'green', 'black', 'red', 'pale'] as const;
-export const AMOUNTS = ['tiny', 'small', 'medium', 'large'] as const;
+const AMOUNTS = ['tiny', 'small', 'medium', 'large'] as const;
 export const FEELINGS = ['relieved', 'normal', 'strained', 'incomplete', 'painful'] as const;
-export const ODORS = ['mild', 'normal', 'strong'] as const;
+const ODORS = ['mild', 'normal', 'strong'] as const;
 export const BLOATING_LEVELS = ['none', 'some', 'a lot'] as const;
 export const INTENSITIES = ['none', 'some', 'strong'] as const;
 export const PLACE_GROUPS = [

@@ -4,7 +4,7 @@ import { getNoteLength, MAX_NOTE_LENGTH } from './note';
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from './tags';
 
 export const MAX_DURATION_MS = 4 * HOUR_MS;
-export const MAX_FUTURE_START_MS = MINUTE_MS;
+const MAX_FUTURE_START_MS = MINUTE_MS;
 /** An earlier startAt is a typing error or a zero timestamp. */
 export const MIN_START_AT = Date.UTC(1971, 0, 1);
 

@@ -4,7 +4,7 @@ import type { Entry } from '../entries/entry';
 import { getGoldenRank } from '../entries/goldenRank';
 import { useFormatters } from '../i18n/useFormatters';
 import type { MapMarker, ViewportSize } from '../services/MapView';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 import { getZoomLevel, type Camera } from './camera';
 import {
   computeClusters,
@@ -43,7 +43,9 @@ export function useMarkers({
   const { clusters, getDescription } = useMemo(
     () => ({
       clusters: computeClusters(siteIndex, zoomLevel),
-      getDescription: memoize((cluster: Cluster) => describeCluster(cluster, t, formatters)),
+      getDescription: memoizeFunction((cluster: Cluster) =>
+        describeCluster(cluster, t, formatters),
+      ),
     }),
     [siteIndex, zoomLevel, t, formatters],
   );

@@ -1,6 +1,6 @@
 import type { Entry } from '../entries/entry';
 import { isFlagged } from '../entries/flagReasons';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 import { preventLineBreaks } from '../utils/preventLineBreaks';
 import { buildEntryTable, type EntryTableOptions } from './buildEntryTable';
 import { buildTextElement, escapeHtml } from './html';
@@ -53,7 +53,7 @@ function buildEntryRows(
   );
   const noteWidth = columnWidths.slice(NOTE_COLUMN_INDEX).reduce((sum, width) => sum + width);
   const lineCounters = columnWidths.map((width) =>
-    memoize((text: string) => estimateLineCount(text, width)),
+    memoizeFunction((text: string) => estimateLineCount(text, width)),
   );
 
   return entries.map((entry, index) => {

@@ -4,7 +4,7 @@ import { getRecordedWallClock } from '../entries/timeOfDay';
 import { getChoiceLabel, getShapeLabel } from '../entry-list/entryLabels';
 import { formatElapsedTime } from '../i18n/formatDuration';
 import type { TextContext } from '../statistics/figureLabels';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 import { DAY_MS, MINUTE_MS } from '../utils/timeUnits';
 
 export interface EntryTableOptions extends TextContext {
@@ -23,8 +23,8 @@ function createTimeCell({ t, formatters, escapeText }: CellContext): FormatCell 
     Math.floor((wallClock % DAY_MS) / MINUTE_MS);
   const formatMinute = (minute: number): string =>
     formatters.formatWallClockTime(minute * MINUTE_MS);
-  const formatDeviceTime = memoize((minute: number) => escapeText(formatMinute(minute)));
-  const formatRecordedTime = memoize((minute: number) =>
+  const formatDeviceTime = memoizeFunction((minute: number) => escapeText(formatMinute(minute)));
+  const formatRecordedTime = memoizeFunction((minute: number) =>
     escapeText(t('entry.localTime', { time: formatMinute(minute) })),
   );
   return (entry) => {
@@ -58,7 +58,7 @@ function listColumns(context: CellContext): [title: string, formatCell: FormatCe
     readValue: (entry: Entry) => Value | null,
     formatValue: (value: Value) => string,
   ): FormatCell {
-    const getText = memoize((value: Value) => escapeText(formatValue(value)));
+    const getText = memoizeFunction((value: Value) => escapeText(formatValue(value)));
     return (entry) => {
       const value = readValue(entry);
       return value === null ? '' : getText(value);
@@ -79,7 +79,7 @@ function listColumns(context: CellContext): [title: string, formatCell: FormatCe
     return (entry) => (entry[field] ? label : '');
   }
   const separator = escapeText(t('common.listSeparator'));
-  const escapeTag = memoize(escapeText);
+  const escapeTag = memoizeFunction(escapeText);
 
   const columns: [string, FormatCell][] = [
     [

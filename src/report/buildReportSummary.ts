@@ -49,7 +49,7 @@ export function buildReportSummary(
     period: formatDateRange(range, context),
     logStartNote:
       firstDay > range.start ? t('insights.logStart', { date: formatDate(firstDay) }) : null,
-    creationNote: t('report.document.created', { date: formatDate(now) }),
+    creationNote: t('report.document.generatedOn', { date: formatDate(now) }),
     figures: [...listFrequencyFigures(days, context), ...listTimingFigures(entries, context)],
     tables: {
       shapes: buildShapeTable(entries, context),

@@ -47,7 +47,7 @@ export function selectNewestVersions(
 }
 
 /** The store keeps a tombstone for good, so it must not reveal when the entry happened. */
-function toStoredEntry(entry: Entry): Entry {
+function buildStoredEntry(entry: Entry): Entry {
   const { startAt, createdAt, deletedAt } = entry;
   return {
     ...entry,
@@ -64,7 +64,7 @@ export function mergePushedEntries(
 ): RemoteEntry[] {
   const storedById = selectNewestVersions(storedEntries);
   const pushedEntries = entries.map<RemoteEntry>((entry) => ({
-    entry: toStoredEntry(entry),
+    entry: buildStoredEntry(entry),
     replacedUpdatedAt: storedById.get(entry.id)?.entry.updatedAt ?? null,
   }));
   return [...selectNewestVersions([...storedById.values(), ...pushedEntries]).values()];

@@ -2,7 +2,7 @@ import { getDayStart, getTrailingDaysRange } from '../entries/days';
 import type { Entry } from '../entries/entry';
 import { getTagKey } from '../entries/tags';
 import { DAYS_PER_YEAR, listTrackedDays, type DayGroup } from '../statistics/frequency';
-import { memoize } from '../utils/memoize';
+import { memoizeFunction } from '../utils/memoizeFunction';
 
 interface TagUsage {
   /** The most recent spelling. */
@@ -25,7 +25,7 @@ export function collectTagDays(sortedLog: readonly Entry[], now: number): TagDay
   }
   const year = getTrailingDaysRange(now, DAYS_PER_YEAR);
   const start = Math.max(year.start, getDayStart(firstTaggedEntry.startAt));
-  const getCachedTagKey = memoize(getTagKey);
+  const getCachedTagKey = memoizeFunction(getTagKey);
   const comparedDays: DayGroup[] = [];
   const usagesByKey = new Map<string, TagUsage>();
 

@@ -19,7 +19,7 @@ const FAULT_PROBABILITY = 0.08;
 /** Few shards, so that the devices often write the same one. */
 const ID_PREFIXES = ['00', '01', '02'];
 
-function delay(durationMs) {
+function waitMilliseconds(durationMs) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -44,7 +44,7 @@ function createFaultyFetch(world, app) {
       throw new Error('The request was not sent');
     }
     if (world.hasFaults) {
-      await delay(fault === 'lateRequest' ? 25_000 : random.getInteger(0, 200));
+      await waitMilliseconds(fault === 'lateRequest' ? 25_000 : random.getInteger(0, 200));
     }
     const isPartial = fault === 'partialUpload' && init.method === 'PUT';
     const body = isPartial ? init.body.slice(0, random.getInteger(0, init.body.length)) : init.body;

@@ -1,5 +1,5 @@
 /** Returns `compute` with an unbounded cache, keyed by its argument. An undefined result is not cached. */
-export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+export function memoizeFunction<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const valuesByKey = new Map<Key, Value>();
   return (key) => {
     let value = valuesByKey.get(key);
