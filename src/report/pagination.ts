@@ -12,7 +12,7 @@ const CHARACTER_WIDTH = 0.54 * TABLE_METRICS.fontSize;
 /** Capitals are about a third wider than average. East Asian characters are twice as wide. */
 const CAPITAL_PATTERN = /[A-Z]/g;
 const CAPITAL_EXTRA_WIDTH = 0.3;
-const FULL_WIDTH_PATTERN = /[\u2e80-\ud7ff]/g;
+const FULL_WIDTH_PATTERN = /[\u2e80-\ud7ff\uff00-\uff60]/g;
 
 function estimateTextWidth(text: string): number {
   const capitalCount = text.match(CAPITAL_PATTERN)?.length ?? 0;

@@ -39,24 +39,24 @@ it('lists every recorded detail except coordinates', () => {
   });
 
   expect(row).toBe(
-    '| 18 Mar 2026 | 8:00 | 4:30 | 6 · Mush | Dark brown ' +
+    '| 18 Mar 2026 | 08:00 | 4:30 | 6 · Mush | Dark brown ' +
       '| Blood; Mucus; Pain: None; Urgency: Some; Bloating: A lot; Feeling: Strained ' +
       '| Amount: Large; Odour: Strong; Place: Work; Sticky toilet | coffee; dairy | After lunch |',
   );
 });
 
 it('leaves the cells of unrecorded details empty', () => {
-  expect(buildRow({})).toBe('| 18 Mar 2026 | 8:00 |  |  |  |  |  |  |  |');
+  expect(buildRow({})).toBe('| 18 Mar 2026 | 08:00 |  |  |  |  |  |  |  |');
 });
 
 it('omits the note column when includesNotes is false', () => {
   const row = buildRow({ note: 'Private' }, { ...OPTIONS, includesNotes: false });
 
-  expect(row).toBe('| 18 Mar 2026 | 8:00 |  |  |  |  |  |  |');
+  expect(row).toBe('| 18 Mar 2026 | 08:00 |  |  |  |  |  |  |');
 });
 
 it('adds the local time of an entry recorded in another zone', () => {
-  expect(buildRow({ utcOffsetMinutes: 540 })).toContain('| 8:00 (21:00 local time) |');
+  expect(buildRow({ utcOffsetMinutes: 540 })).toContain('| 08:00 (21:00 local time) |');
 });
 
 it('keeps a multi-line note in one row', () => {

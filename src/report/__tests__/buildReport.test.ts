@@ -46,7 +46,7 @@ describe('buildReportSummary', () => {
       ['Average per week', '2.5', undefined],
       ['Median gap', '2 days', undefined],
       ['Longest gap', '3 days 9 h', '9 Mar – 13 Mar'],
-      ['Night entries', '1 of 5', '22:00 – 5:00'],
+      ['Night entries', '1 of 5', '22:00 – 05:00'],
       ['Median duration', '3 min 20 s', 'Longest: 10 min'],
     ]);
   });
