@@ -22,9 +22,10 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.screens.ts' },
+    { name: 'timings', testMatch: '*.timings.ts' },
   ],
   webServer: {
-    command: `npm run dev -- --port ${PORT}`,
+    command: `npm run dev -- --no-dev --port ${PORT}`,
     cwd: ROOT_DIRECTORY,
     env: { BROWSER: 'none', CI: 'true', EXPO_OFFLINE: '1' },
     port: PORT,
