@@ -1,6 +1,8 @@
 import { foldText } from '../utils/foldText';
 
 const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/;
+/** Spaces and punctuation, except before a digit, where they tell "3-4" from "34". */
+const IGNORED_PUNCTUATION_PATTERN = /[ _,.'’!。、-]+(?!\d)/g;
 
 /** No header, date, time or choice is longer. The limit bounds the cost of pattern matching. */
 export const MAX_VALUE_LENGTH = 160;
@@ -10,7 +12,7 @@ export type Synonyms = readonly string[];
 
 /** Returns the key under which "darkBrown", "Dark brown" and "DARK_BROWN" are equal. */
 export function getLookupKey(text: string): string {
-  return foldText(text).replace(/[ _,.'’!。、-]+(?!\d)/g, '');
+  return foldText(text).replace(IGNORED_PUNCTUATION_PATTERN, '');
 }
 
 export function splitSynonyms(synonyms: Synonyms): string[] {

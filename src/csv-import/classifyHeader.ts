@@ -10,9 +10,14 @@ import {
 } from './headerSynonyms';
 import { splitHeaderUnit } from './parseDuration';
 
-/** A hint at the expected answer: any text in brackets, "Y/N", "ja/nein" or "S/M/L". */
-const HINT_PATTERN =
-  /\([^)]*\)|\[[^\]]*\]|\b(?:[ysjo]|yes|sim?|ja|oui) ?(?:\/|o[ru]?|oder) ?(?:n|non?|nao|nein)\b|\bs\/m\/l\b|[是有]\/[否无]|\b\d to \d+|\bout of \d+/g;
+const BRACKETED_HINT = '\\([^)]*\\)|\\[[^\\]]*\\]';
+/** "y/n", "yes or no", "sí o no", "ja/nein" or "是/否". */
+const YES_NO_HINT =
+  '\\b(?:[ysjo]|yes|sim?|ja|oui) ?(?:/|o[ru]?|oder) ?(?:n|non?|nao|nein)\\b|[是有]/[否无]';
+const SCALE_HINT = '\\bs/m/l\\b|\\b\\d to \\d+|\\bout of \\d+';
+/** The part of a header that describes the expected answer. */
+const HINT_PATTERN = new RegExp(`${BRACKETED_HINT}|${YES_NO_HINT}|${SCALE_HINT}`, 'g');
+/** A run of Latin letters, or of letters of another script. Digits, symbols and emoji are left out. */
 const WORD_PATTERN = /[a-z]+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
 const LIST_SEPARATOR_PATTERN = /[/&+,、]| (?:and|or|y|e|und|oder|et|ou) /;
 const BRISTOL_PATTERN = /bristol|布里斯托/;

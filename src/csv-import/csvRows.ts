@@ -23,9 +23,11 @@ export interface CsvRow {
 function normalizeQuotes(text: string, delimiter: string): string {
   const boundary = `${delimiter}\\r\\n`;
   const quotedWord = `"[^"${boundary}]+" *[^" ${boundary}][^${boundary}]*`;
-  if (!new RegExp(`(?:^|[${boundary}])(?: +"|${quotedWord})|" +$`).test(text)) {
+  const irregularQuotePattern = new RegExp(`(?:^|[${boundary}])(?: +"|${quotedWord})|" +$`);
+  if (!irregularQuotePattern.test(text)) {
     return text;
   }
+  // Valid quoted cells are matched too, so that the text inside them is never rewritten.
   const quotedCell = `("[^"]*(?:""[^"]*)*") *(?=[${boundary}]|$)`;
   return text.replace(
     new RegExp(`(^|[${boundary}]) *(?:${quotedCell}|(${quotedWord}))`, 'g'),

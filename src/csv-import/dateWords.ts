@@ -1,4 +1,4 @@
-// Regular expression sources for text that has passed through foldText.
+// Words and regular expression sources for text that has passed through foldText.
 
 /** The names and abbreviations of each month, starting with January. */
 export const MONTH_NAMES = [
@@ -30,6 +30,34 @@ export const CHINESE_WEEKDAY_NAMES = '(?:星期|礼拜|周|週)[一二三四五�
 export const CONNECTOR_WORDS = 'at|on|the|a las?|el|as|a|um|den|le';
 
 export const NOON_NAMES = 'noon|midday|mediodia|meio[- ]dia|midi';
+
+/** Words between the two times of a range. */
+export const RANGE_WORDS = 'to|until|a|hasta|as|ate|bis';
+
+/** The UTC offset in hours of zone abbreviations. CST, AST and IST each name several zones. */
+export const ZONE_OFFSET_HOURS: Record<string, number> = {
+  hst: -10,
+  akst: -9,
+  akdt: -8,
+  pst: -8,
+  pdt: -7,
+  mst: -7,
+  mdt: -6,
+  cdt: -5,
+  est: -5,
+  edt: -4,
+  brt: -3,
+  bst: 1,
+  cet: 1,
+  mez: 1,
+  cest: 2,
+  mesz: 2,
+  eet: 2,
+  eest: 3,
+  jst: 9,
+  aest: 10,
+  aedt: 11,
+};
 
 export const DAY_PERIOD_NAMES = {
   am: 'a\\.? ?m\\.?|a|(?:in the )?morning|de la (?:manana|madrugada)|da (?:manha|madrugada)|morgens|vorm\\.?|vormittags|fruh|du matin|上午|早上|早晨|清晨|凌晨|早',

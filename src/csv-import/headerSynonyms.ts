@@ -34,12 +34,13 @@ export const HEADER_SYNONYMS = {
   year: ['year, año, jahr, année, 年, 年份'],
   dayPeriod: ['am pm, am or pm, 上午下午, 上下午, 时段'],
   createdAt: [
-    'created at, created, timestamp, submitted, submitted at, logged at',
+    'created at, created, created time, timestamp, submitted, submitted at, logged at',
     'marca temporal, marca de tiempo, carimbo de data hora, zeitstempel, horodateur, horodatage',
     '时间戳, 时间戳记, 提交时间, 记录时间, 创建时间',
   ],
   endAt: [
-    'end, end at, end time, ended, ended at, finish, finish time, finished, stop',
+    'end, end at, end time, ended, ended at, finish, finish time, finished, stop, to, until',
+    'hasta, até, bis',
     'fin, final, hora fin, fim, hora fim, término, hora término, ende, endzeit, heure fin',
     '结束, 结束时间',
   ],
@@ -78,11 +79,12 @@ export const HEADER_SYNONYMS = {
     'ort, wo, lieu, endroit, où, 地点, 地點, 场所, 位置',
   ],
   urgency: [
-    'urgency, urgent, urge, urgencia, urgente, dringlichkeit, drang, stuhldrang, dringend, urgence',
+    'urgency, urgent, how urgent, urge',
+    'urgencia, urgente, dringlichkeit, drang, stuhldrang, dringend, urgence',
     'envie pressante, impériosité, 紧迫感, 急迫感, 紧急, 急迫, 紧迫, 便意',
   ],
   pain: [
-    'pain, painful, pain scale, pain discomfort, pain cramps, pain cramping, abdominal pain',
+    'pain, painful, how painful, pain scale, pain discomfort, pain cramps, pain cramping, abdominal pain',
     'stomach pain, belly pain, tummy pain, dolor, dolor abdominal, dor, dor abdominal, dor ao evacuar',
     'schmerz, schmerzen, bauchschmerzen, douleur, douleurs, douleur abdominale',
     'douleurs abdominales, mal au ventre, maux de ventre, 疼痛, 腹痛, 肚子疼, 肚子痛',
@@ -105,6 +107,7 @@ export const HEADER_SYNONYMS = {
   tags: ['tags, labels, etiquetas, marcadores, schlagwörter, stichwörter, étiquettes, 标签'],
   note: [
     'note, notes, extra notes, additional notes, other notes, comment, comments, remarks, memo',
+    'anything else',
     'nota, notas, comentario, comentarios, observación, observaciones',
     'observação, observações, obs, anotações',
     'notiz, notizen, bemerkung, bemerkungen, anmerkung, anmerkungen, kommentar, kommentare, sonstiges',
@@ -126,6 +129,6 @@ export type HeaderKind = keyof typeof HEADER_SYNONYMS;
 /** Words that identify an otherwise unknown header, provided that its cells have the right form. */
 export const HEADER_KEYWORDS = {
   date: /\b(?:when|day|date|cuando|fecha|dia|quando|data|wann|datum|quand|jour)\b|日期|时候|时间|哪天/,
-  time: /\b(?:what time|que horas?|uhrzeit|wie ?viel uhr|quelle heure)\b|几点/,
+  time: /\b(?:what time|que horas?|uhrzeit|wie ?viel uhr|quelle heure)\b|几点|^(?:from|desde|de|das|von)$/,
   shape: /\b(?:type?|tipo|shape|form[ae]?|consist\w+|konsistenz)\b|型|形状|性状/,
 };

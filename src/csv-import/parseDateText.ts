@@ -20,46 +20,64 @@ const DAY = '(\\d\\d?)(?:st|nd|rd|th|er|\\.?[o°])?';
 /** Two digits that begin a time, as in "9 March 10:30", are not a year. */
 const SHORT_END = '(?![\\d:]|[.,]\\d| ?(?:h|uhr|[ap]\\.?m\\b(?! \\d)))';
 const YEAR = `['’]?(\\d{4}(?!\\d)|\\d\\d${SHORT_END})`;
+/** The text around a month name: " de ", "-", ". " or nothing. */
 const GAP = '(?: (?:of|del?) |[ ,./-]{0,3})';
 const SEPARATOR = ' ?[./-] ?';
 
+/** The pattern captures the preceding character, which must not belong to a word or a time. */
 function createNotation(source: string, ...orders: DateOrder[]): [RegExp, DateOrder[]] {
   return [new RegExp(`(^|[^\\d:a-z])${source}`), orders];
 }
 
+/** The first notation that matches is used. */
 const NOTATIONS = [
+  // 2025/3/14
   createNotation(`(\\d{4})${SEPARATOR}(\\d\\d?)${SEPARATOR}(\\d\\d?)(?!\\d)日?`, 'yearFirst'),
+  // 14.03.2025 or 3/14/2025
   createNotation(
     `(\\d\\d?)${SEPARATOR}(\\d\\d?)${SEPARATOR}(\\d{4})(?!\\d)`,
     'dayFirst',
     'monthFirst',
   ),
+  // 2025年3月14日
   createNotation('(\\d{4}|\\d\\d) ?年 ?(\\d\\d?) ?月 ?(\\d\\d?)(?!\\d) ?[日号號]?', 'yearFirst'),
+  // 2025 Mar 14
   createNotation(`(\\d{4})${GAP}${MONTH}${GAP}(\\d\\d?)${SHORT_END}`, 'yearFirst'),
+  // 14th of March 2025 or 14-Mar-25
   createNotation(`${DAY}${GAP}${MONTH}${GAP}${YEAR}`, 'dayFirst'),
+  // 14/03/25, 3/14/25 or 25/03/14
   createNotation(
     `(\\d\\d?)[./-](\\d\\d?)[./-](\\d\\d)${SHORT_END}`,
     'dayFirst',
     'monthFirst',
     'yearFirst',
   ),
+  // March 14, 2025
   createNotation(`${MONTH}${GAP}${DAY}[ ,./-]{1,3}${YEAR}`, 'monthFirst'),
+  // 25/3/4
   createNotation(`(\\d\\d)[./-](\\d\\d?)[./-](\\d)${SHORT_END}`, 'yearFirst'),
 ];
 
 const YEAR_FIRST: readonly DateOrder[] = ['yearFirst'];
+/** ISO 8601. A time with a negative offset keeps its "T", which tells it from a time range. */
 const ISO_PATTERN = /^(\d{4})-(\d\d)-(\d\d)(?:[T ](\d\d:[\d:.]+(?:Z|\+\d\d:\d\d)?)|(T[\d:.-]+))?$/;
+/** yyyyMMdd with an optional time: "20250314", "20250314T0805Z". */
 const COMPACT_PATTERN = /^((?:19|20)\d\d)([01]\d)([0-3]\d)(?:[T _]?(\d[\d:]{3,7}(?:Z|[+-]\d+)?))?$/;
+/** A spreadsheet's count of days since SERIAL_EPOCH, for the years 1982 to 2064. */
 const SERIAL_PATTERN = /^[3-5]\d{4}(?:[.,]\d+)?$/;
+/** A Unix time in the years 2001 to 2033. Captures the seconds and the milliseconds. */
 const EPOCH_PATTERN = /^(1\d{9})(?:(\d{3})|\.\d+)?$/;
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
+/** "3/14", "14.3." or "3月14". */
+const NUMERIC_DAY_AND_MONTH = '^\\D*\\d\\d?(?:[/-]\\d\\d?(?: |$)|\\.\\d\\d?\\.(?!\\d)|月\\d)';
 const YEARLESS_PATTERN = new RegExp(
-  `^\\D*\\d\\d?(?:[/-]\\d\\d?(?: |$)|\\.\\d\\d?\\.(?!\\d)|月\\d)|\\d${GAP}${MONTH}|\\b${MONTH} ?\\d`,
+  `${NUMERIC_DAY_AND_MONTH}|\\b${DAY}${GAP}${MONTH}|\\b${MONTH} ?${DAY}(?!\\d)`,
 );
 const WEEKDAY_PATTERN = new RegExp(
   `\\(?(?:\\b(?:${WEEKDAY_NAMES})\\b\\.?|${CHINESE_WEEKDAY_NAMES})\\)?`,
   'g',
 );
+/** The punctuation and words that remain around the time after the date has been removed. */
 const CONNECTOR_PATTERN = new RegExp(
   `^(?:[ ,.;@_|-]|(?:${CONNECTOR_WORDS})\\b)+|(?:[ ,-]|\\bon)+$`,
   'g',

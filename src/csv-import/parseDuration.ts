@@ -9,11 +9,15 @@ const MINUTE_WORDS = 'mins?|mn|minutes?|minutos?|minuten';
 const SECOND_WORDS = 's|secs?|seconds?|segs?|segundos?|sek|sekunden?|secondes?';
 const NUMBER = '(\\d+(?:[.,]\\d+)?)';
 
+/** Matches a unit of minutes, which it captures, or of seconds. */
 const HEADER_UNIT_PATTERN = new RegExp(
   `(\\b(?:${MINUTE_WORDS})\\b|分钟?)|\\b(?:${SECOND_WORDS})\\b|秒`,
 );
+/** Captures the leading unit of a format such as "hh:mm" or "min:sec". */
 const HEADER_CLOCK_FORMAT_PATTERN = /\b(h|m)[a-z]* ?: ?[ms]/;
+/** "4:30", "0:04:30" or "4:30 min". Captures three numbers, a minute unit and an hour unit. */
 const CLOCK_PATTERN = new RegExp(`^(\\d+):([0-5]\\d)(?::([0-5]\\d))? ?(?:(${MINUTE_WORDS})|(h))?$`);
+/** Captures the hours, minutes and seconds of "1 h 4 min 30 s". Each is optional. */
 const UNITS_PATTERN = new RegExp(
   `^(?:${NUMBER} ?(?:${HOUR_WORDS}|小时)\\.? ?)?` +
     `(?:${NUMBER} ?(?:m|${MINUTE_WORDS}|分钟?|['’′])\\.? ?)?` +
@@ -44,7 +48,14 @@ function sumSeconds(hours = '0', minutes = '0', seconds = '0'): number {
 
 /** Returns the seconds of a duration that names its units, such as "4 min 30 s". */
 export function parseDurationWithUnits(text: string): number | null {
-  const match = text.length > MAX_VALUE_LENGTH ? null : UNITS_PATTERN.exec(foldText(text));
+  if (text.length > MAX_VALUE_LENGTH) {
+    return null;
+  }
+  // "1h05" and "4m30" omit the unit of their last number.
+  const explicitText = foldText(text)
+    .replace(/\d ?h ?\d\d$/, '$&m')
+    .replace(/\d ?(?:min|mn|m|['’′]) ?\d\d$/, '$&s');
+  const match = UNITS_PATTERN.exec(explicitText);
   return match === null ? null : sumSeconds(match[1], match[2], match[3]);
 }
 

@@ -9,6 +9,7 @@ import {
   MAX_VALUE_LENGTH,
   type Synonyms,
 } from './cellText';
+import { MONTH_NAMES } from './dateWords';
 import type { ValueParser } from './parseChoice';
 
 /** Descriptions that identify one shape. "Hard", "soft" and "normal" each cover several. */
@@ -53,10 +54,21 @@ const SHAPE_SYNONYMS: Record<`${Shape}`, Synonyms> = {
 const FILLER_WORDS = 'a and or like normal ideal stool como una comme une 正常 理想 条';
 
 const CHINESE_DIGITS = '一二三四五六七';
+const NUMBER_LABEL =
+  'bristol|bss|bsfs|stool|scale|type?|tipo|shape|form[ae]?|no|[tb#]|布里斯托|第|类型';
+/** "4", "04", "4.0" or "4型". */
+const ARABIC_NUMBER = '0?([1-7])(?:[.,]0+)? ?[型类级]?';
+const CHINESE_NUMBER = `([${CHINESE_DIGITS}])[型类级]`;
+/** Captures the digit or the Chinese digit after any labels, and a description without digits. */
 const NUMBER_PATTERN = new RegExp(
-  '^(?:(?:bristol|bss|bsfs|stool|scale|type?|tipo|shape|form[ae]?|no|[tb#]|布里斯托|第|类型)[ .:_-]*)*' +
-    `(?:0?([1-7])(?:[.,]0+)? ?[型类级]?|([${CHINESE_DIGITS}])[型类级])(\\D*)$`,
+  `^(?:(?:${NUMBER_LABEL})[ .:_-]*)*(?:${ARABIC_NUMBER}|${CHINESE_NUMBER})(\\D*)$`,
 );
+const COUNT_UNITS = 'x|×|times?|veces|vez|vezes|mal|fois|次';
+/** A count such as "3x", or a date such as "4-Mar", which is how a spreadsheet saves "3-4". */
+const COUNT_OR_DATE_PATTERN = new RegExp(
+  `^\\d+[ ./-]*(?:${COUNT_UNITS}|${MONTH_NAMES.join('|')})\\.?$`,
+);
+/** A Latin word, or one character of another script. */
 const WORD_PATTERN = /[a-z]+|[^a-z\s,.:;()·、-]/g;
 
 function listWords(text: string): string[] {
@@ -78,7 +90,7 @@ export function createShapeParser(): ValueParser<Shape> {
   });
 
   return (text) => {
-    if (text.length > MAX_VALUE_LENGTH) {
+    if (text.length > MAX_VALUE_LENGTH || COUNT_OR_DATE_PATTERN.test(foldText(text))) {
       return null;
     }
     const match = NUMBER_PATTERN.exec(foldText(text));

@@ -12,6 +12,7 @@ import {
 import type { RowReader } from './RowReader';
 
 const NOON_MS = DAY_MS / 2;
+const MINUTES_PATTERN = /\d[:.h点]\d\d/;
 
 type ReadEndAt = (row: RowReader, start: DateTime, startAt: number) => number | null;
 
@@ -19,7 +20,13 @@ function isValidDuration(durationMs: number): boolean {
   return durationMs > 0 && durationMs <= MAX_DURATION_MS;
 }
 
-/** Returns a function that reads endAt from the end column, or else from the duration column. */
+/** Returns the end of a range. One without minutes, as in "7-8 am", only estimates the start. */
+function getRangeEndText({ time }: DateTime): string {
+  const endText = time?.endText ?? '';
+  return MINUTES_PATTERN.test(endText) ? endText : '';
+}
+
+/** Returns a function that reads endAt from the end column, the duration column or a time range. */
 export function createEndAtReader(columns: ColumnMap, context: DateContext): ReadEndAt {
   const parseTime = createTimeParser(columns.endAt);
   const parseDuration = createDurationParser(
@@ -48,10 +55,12 @@ export function createEndAtReader(columns: ColumnMap, context: DateContext): Rea
   }
 
   return (row, start, startAt) => {
-    const endAt = listEndCandidates(row.getText(columns.endAt), start)
+    const durationText = row.getText(columns.duration);
+    const endText =
+      row.getText(columns.endAt) || (durationText === '' ? getRangeEndText(start) : '');
+    const endAt = listEndCandidates(endText, start)
       .map(getTimestamp)
       .find((candidate) => isValidDuration(candidate - startAt));
-    const durationText = row.getText(columns.duration);
     const durationMs = Math.round((parseDuration(durationText) ?? NaN) * SECOND_MS);
     if (endAt !== undefined) {
       const isRedundant = Math.abs(endAt - startAt - durationMs) < MINUTE_MS;

@@ -14,6 +14,7 @@ const DEFAULT_TIME: TimeOfDay = {
   utcOffsetMinutes: null,
   isExact: true,
 };
+/** An unformatted time such as "0.3368". With fewer digits, "0.30" may mean 00:30. */
 const DAY_FRACTION_PATTERN = /^0[.,]\d{3,}$/;
 
 export interface DateContext {
@@ -114,6 +115,7 @@ export function createStartReader(
     row.keepText(hasUnreadText || hasSecondTime ? dateColumn : undefined);
     if (timeText === '') {
       row.keepText(columns.dayPeriod);
+      // A spreadsheet may write a date without a time as "3/14/2025 0:00".
       const isPaddedDate = columns.time !== undefined && dateTime.time?.wallClockMs === 0;
       return isPaddedDate ? { day: dateTime.day, time: null } : dateTime;
     }

@@ -2,6 +2,7 @@ import { trimCell } from '../import-export/csvCells';
 import type { ColumnMap } from './assignColumns';
 import type { CsvRow } from './csvRows';
 
+/** An empty cell or a ditto mark. */
 const OMITTED_DATE_PATTERN = /^(?:["“”〃]|''|-"-|ditto|dito|idem|同上)?$/i;
 
 /**

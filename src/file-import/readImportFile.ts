@@ -7,6 +7,7 @@ import type { ParsedRows } from '../import-export/parsedRows';
 import type { PickedFile } from '../services/FilePicker';
 import type { IncrementalTask } from '../utils/incrementalTask';
 
+/** An object or an array, but not a title row such as "[Draft] My diary". */
 const JSON_START_PATTERN = /^\s*(?:\{|\[\s*(?:[{[\]"]|\d+\s*[,\]]|null|$))/;
 /** An export with other text above it is damaged JSON, not a table. */
 const EXPORT_HEAD_PATTERN = /^[^{]{0,200}\{\s*"(?:app|schemaVersion)":/;

@@ -1,8 +1,10 @@
 import { getTagKey } from '../entries/tags';
 
 const TAG_SEPARATOR_PATTERN = /[,;|，；、]/;
+/** A non-empty JSON string literal, so that JSON.parse accepts whatever the array pattern matches. */
 const JSON_STRING = '"(?:[^"\\\\\\x00-\\x1f]|\\\\["\\\\/bfnrt]|\\\\u[\\da-f]{4})+"';
 const JSON_STRING_ARRAY_PATTERN = new RegExp(`^\\[${JSON_STRING}(?:, ?${JSON_STRING})*\\]$`);
+/** Text that stands for "no value": dashes, "N/A", "#N/A", "k. A.", "null", "NaN" or SQL's "\N". */
 const PLACEHOLDER_PATTERN = /^(?:[-–—/]+|#?n\/?a|n\.\s?a\.|k\.\s?a\.|null|nan|\\n)$/i;
 
 /**

@@ -7,6 +7,7 @@ import { convertSourceId, createContentIdGenerator } from './entryIds';
 import { ImportError, MAX_ROW_COUNT } from './ImportError';
 import { parseRows, type ParsedRows, type RowFailure } from './parsedRows';
 
+/** A key of the export. In invalid JSON, it tells a damaged export from an unrelated file. */
 const LOG_KEY_PATTERN = /"(?:app|schemaVersion|entries|startAt)"\s*:/;
 /** Stands in for a missing id during validation, before one is derived from the content. */
 const PLACEHOLDER_ID = 'none';

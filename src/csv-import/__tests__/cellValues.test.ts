@@ -30,7 +30,7 @@ it.each([
   });
 });
 
-it.each(['about 8:05', '8:05ish', '8:05?', '8:05 (after coffee)', '8:05-8:15'])(
+it.each(['about 8:05', '8:05ish', '8:05?', '8:05 (after coffee)', '8:05-8:15', '8:05 AM (CST)'])(
   'reads the qualified time "%s" and keeps its text',
   (text) => {
     expect(parseCell('Time', text)).toMatchObject({
@@ -39,6 +39,38 @@ it.each(['about 8:05', '8:05ish', '8:05?', '8:05 (after coffee)', '8:05-8:15'])(
     });
   },
 );
+
+it.each([
+  ['8:05-8:15', '08:05', 600],
+  ['8:05 - 8:15 pm', '20:05', 600],
+  ['11:55 to 12:05 pm', '11:55', 600],
+  ['8h05 à 8h15', '08:05', 600],
+  ['下午3:05-3:15', '15:05', 600],
+  ['7-8 pm', '19:00', null],
+  ['March 14, 2025 11:55 PM → March 15, 2025 12:05 AM', '23:55', 600],
+])(
+  'reads the range "%s" as a start at %s and a durationSec of %s',
+  (text, expectedTime, durationSec) => {
+    expect(parseCell('Time', text)).toMatchObject({
+      startAt: parseLocalTime(`2025-03-14T${expectedTime}`),
+      durationSec,
+    });
+  },
+);
+
+it('does not read the hyphens of a date in the time column as a range', () => {
+  expect(parseCell('Time', '2025-03-14 08:05').startAt).toBe(parseLocalTime('2025-03-14T08:05'));
+});
+
+it.each([
+  ['8:05:00 AM PST', '-08:00'],
+  ['8:05 AM (PDT)', '-07:00'],
+  ['08:05 MEZ', '+01:00'],
+  ['8:05 AM (GMT-3) → 8:15 AM', '-03:00'],
+  ['8:05 → 8:15 (CET)', '+01:00'],
+])('reads "%s" with the offset %s', (text, offset) => {
+  expect(parseCell('Time', text).startAt).toBe(Date.parse(`2025-03-14T08:05${offset}`));
+});
 
 it.each([
   ['', '[legacy: time=unknown]'],
@@ -68,6 +100,10 @@ it.each([
   ['Duration', '4:30', { durationSec: 270 }],
   ['Duration', '0:04:30', { durationSec: 270 }],
   ['Duration', '4 min 30 s', { durationSec: 270 }],
+  ['Duration', '4m30', { durationSec: 270 }],
+  ['Durée', '1h05', { durationSec: 3900 }],
+  ['Bis', '08:05', { durationSec: 300 }],
+  ['How urgent was it?', 'Not urgent', { urgency: 'none' }],
   ['Duration (sec)', '45', { durationSec: 45 }],
   ['Duration (min)', '240', { durationSec: 14_400 }],
   ['Tags', 'coffee; stress', { tags: ['coffee', 'stress'] }],
@@ -97,6 +133,9 @@ it.each([
 
 it.each([
   ['Bristol', '3-4'],
+  ['Bristol', '4-Mar'],
+  ['Bristol', '03. Apr'],
+  ['Bristol', '3x'],
   ['Bristol', '8'],
   ['Bristol', '4.5'],
   ['Bristol', 'hard'],

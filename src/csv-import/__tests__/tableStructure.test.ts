@@ -63,6 +63,7 @@ it.each([
   ['no header', '2025-03-14 08:05,Type 4'],
   ['year, month and day columns', 'Year,Month,Day,Time,Type\n2025,March,14,8:05,4'],
   ['an AM/PM column', 'Date,Time,AM/PM,Type\n2025-03-14,8:05,AM,4'],
+  ['a start column named "Von"', 'Datum;Von;Bis;Typ\n14.03.2025;8:05;8:10;4'],
   ['serial numbers', 'Date,Time,Type\n45730,0.336805556,4'],
   ['spaces before quotes', 'Date, Type, Note\n"March 14, 2025 8:05", 4, "a, b"'],
   ['a repeated header', 'Date,Type\n2025-03-14 8:05,4\nDate,Type'],
@@ -87,6 +88,7 @@ it('reports each skipped row with the number that a spreadsheet shows', () => {
     '1925-01-01,,4',
     '2025-03-15,,BNO',
     '2025-03-16,a,b,4',
+    'April 2025,,',
   ];
 
   const { entries, skippedRows } = parseText(lines.join('\n'));
@@ -100,6 +102,7 @@ it('reports each skipped row with the number that a spreadsheet shows', () => {
     { rowNumber: 9, reason: 'startTooEarly' },
     { rowNumber: 10, reason: 'noStool' },
     { rowNumber: 11, reason: 'tooManyCells' },
+    { rowNumber: 12, reason: 'invalidDate', detail: 'April 2025' },
   ]);
 });
 
