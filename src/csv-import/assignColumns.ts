@@ -81,9 +81,15 @@ function findTimeColumn(columns: readonly CsvColumn[], date?: CsvColumn): CsvCol
     ...selectByKind(columns, 'time', 'date', 'createdAt'),
     ...selectByKeyword(columns, 'time'),
   ];
+  // Without a header, "805" or "8.05" may be any number, so the cells must have a colon.
+  const headerlessColumns = columns.filter(
+    (column) =>
+      !column.hasHeader && hasMostly(column, (text) => text.includes(':') && parseTimeText(text)),
+  );
   return (
     candidates.find((column) => hasMostly(column, parseTimeText)) ??
-    namedColumns.find((column) => !hasMostly(column, parseDurationWithUnits))
+    namedColumns.find((column) => !hasMostly(column, parseDurationWithUnits)) ??
+    headerlessColumns.find(({ index }) => index - 1 === date?.index)
   );
 }
 
@@ -101,6 +107,14 @@ function findShapeColumn(columns: readonly CsvColumn[]): CsvColumn | undefined {
     hasMostly(column, (text) => parseShape(text) && HEADER_KEYWORDS.shape.test(foldText(text))),
   );
   return namedColumn?.column ?? getOnlyColumn(labelledColumns) ?? getOnlyColumn(keywordColumns);
+}
+
+/** Returns the index of the first blank column after `date`. A key or a summary may follow it. */
+function findTableEndIndex(columns: readonly CsvColumn[], date?: CsvColumn): number {
+  const blankColumn = columns
+    .slice(date?.index)
+    .find(({ hasHeader, samples }) => !hasHeader && samples.length === 0);
+  return blankColumn?.index ?? columns.length;
 }
 
 /** Assigns each column to at most one kind. Of two columns of one kind, the first is used. */
@@ -131,7 +145,9 @@ export function assignColumns(
     assignColumn('date', day);
   }
   assignColumn('time', findTimeColumn(freeColumns, columnMap.date));
-  assignColumn('shape', findShapeColumn(freeColumns));
+  const tableEndIndex = findTableEndIndex(columns, columnMap.date);
+  const tableColumns = freeColumns.filter(({ index }) => index < tableEndIndex);
+  assignColumn('shape', findShapeColumn(tableColumns) ?? findShapeColumn(freeColumns));
   for (const column of freeColumns) {
     const isDuration = column.kind === 'time' && hasMostly(column, parseDurationWithUnits);
     const kind = isDuration ? 'duration' : column.kind;

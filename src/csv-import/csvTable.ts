@@ -5,6 +5,7 @@ import { createHeaderClassifier, type ClassifyHeader } from './classifyHeader';
 import { readCsvRows, readHeadRows, type CsvRow } from './csvRows';
 import type { HeaderKind } from './headerSynonyms';
 import { parseDateText } from './parseDateText';
+import { selectDataRows } from './selectDataRows';
 
 const DELIMITERS = [',', ';', '\t', '|', '，'];
 const SAMPLE_COUNT = 50;
@@ -14,6 +15,7 @@ export interface CsvColumn {
   index: number;
   /** The header's text, or "#3" for a third column without a header. */
   name: string;
+  hasHeader: boolean;
   kind: HeaderKind | undefined;
   /** The first non-empty cells. */
   samples: string[];
@@ -90,17 +92,14 @@ export function* readCsvTable(fileText: string): IncrementalTask<CsvTable> {
   const classifyHeader = createHeaderClassifier();
   const { delimiter, row: firstRow, hasHeader } = findLayout(text, classifyHeader);
   const headers = firstRow.cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim());
-
-  function isHeaderRow({ cells }: CsvRow): boolean {
-    return hasHeader && headers.every((header, index) => header === (cells[index]?.trim() ?? ''));
-  }
-
-  const rows = (yield* readCsvRows(text, delimiter)).filter(
-    (row) => row.rowNumber >= firstRow.rowNumber && !isHeaderRow(row),
-  );
+  const allRows = yield* readCsvRows(text, delimiter);
+  const rows = hasHeader
+    ? selectDataRows(allRows, firstRow)
+    : allRows.filter(({ rowNumber }) => rowNumber >= firstRow.rowNumber);
   const columns = headers.map((header, index) => ({
     index,
     name: hasHeader && header !== '' ? header.replace(/\s+/g, ' ') : `#${index + 1}`,
+    hasHeader: hasHeader && header !== '',
     kind: hasHeader ? classifyHeader(header) : undefined,
     samples: listSamples(rows, index),
   }));

@@ -31,7 +31,8 @@ export const CONNECTOR_WORDS = 'at|on|the|a las?|el|as|a|um|den|le';
 
 export const NOON_NAMES = 'noon|midday|mediodia|meio[- ]dia|midi';
 
-/** Words between the two times of a range. */
+/** Words before and between the two times of a range. */
+export const RANGE_START_WORDS = 'from|desde|de|das|von|从';
 export const RANGE_WORDS = 'to|until|a|hasta|as|ate|bis';
 
 /** The UTC offset in hours of zone abbreviations. CST, AST and IST each name several zones. */

@@ -39,7 +39,7 @@ export const HEADER_SYNONYMS = {
     '时间戳, 时间戳记, 提交时间, 记录时间, 创建时间',
   ],
   endAt: [
-    'end, end at, end time, ended, ended at, finish, finish time, finished, stop, to, until',
+    'end, end at, end time, ended, ended at, finish, finish time, finished, stop, time out, to, until',
     'hasta, até, bis',
     'fin, final, hora fin, fim, hora fim, término, hora término, ende, endzeit, heure fin',
     '结束, 结束时间',
@@ -47,6 +47,7 @@ export const HEADER_SYNONYMS = {
   duration: [
     'duration, how long, time taken, time spent, time on toilet, time on the toilet, toilet time',
     'duración, cuánto tiempo, tiempo en el baño, duração, quanto tempo, tempo no banheiro',
+    'cuánto tardaste, quanto tempo demorou, quanto tempo levou',
     'dauer, wie lange, sitzdauer, durée, combien de temps, temps passé, temps aux toilettes',
     '时长, 時長, 用时, 耗时, 持续时间',
   ],

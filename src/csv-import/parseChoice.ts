@@ -27,6 +27,7 @@ import { HEADER_SYNONYMS, type HeaderKind } from './headerSynonyms';
 const CLAUSE_SEPARATOR_PATTERN = /[,;:=()]| - /;
 /** The endings of gender, number and case: "fortes", "escura", "starker". */
 const INFLECTION_PATTERN = /([a-z]{3})(?:[aeo]s?|e[nr]|s)\b/g;
+const CHECK_MARK_PATTERN = /[✓✔✅☑√]/;
 
 export interface ValueMatch<Value> {
   value: Value;
@@ -92,6 +93,21 @@ function createLookup(
   };
 }
 
+/** Returns "yes" or "no" for the characters whose meaning depends on the rest of their column. */
+function inferMarkMeanings(samples: readonly string[]): Map<string, string> {
+  const texts = samples.map(foldText);
+  const meanings = new Map<string, string>();
+  // Among zeros, 1 means "yes". On a longer scale its meaning is unknown.
+  if (texts.includes('0') && texts.every((text) => text === '0' || text === '1')) {
+    meanings.set('1', 'yes');
+  }
+  // "O" is the French "oui", unless the column has another initial for "yes".
+  if (texts.includes('n') && !['y', 's', 'j'].some((initial) => texts.includes(initial))) {
+    meanings.set('o', 'yes');
+  }
+  return meanings;
+}
+
 /** Returns a parser for the cells of the column of `field`, whose first cells are `samples`. */
 export function createChoiceParser(
   field: ChoiceField,
@@ -109,13 +125,15 @@ export function createChoiceParser(
     [...listSynonymPairs<string>(EXACT_SYNONYMS[field]), ...labelPairs, ...valuePairs],
     [...listSynonymPairs<string>(APPROXIMATE_SYNONYMS[field]), ...legacyPairs],
   );
-  // Among zeros, 1 means "yes". On a longer scale its meaning is unknown.
-  const isBinary = samples.includes('0') && samples.every((text) => text === '0' || text === '1');
-  return (text) => findValue(isBinary && text === '1' ? 'yes' : text);
+  const markMeanings = inferMarkMeanings(samples);
+  return (text) => findValue(markMeanings.get(foldText(text)) ?? text);
 }
 
 /** Returns a parser for yes-or-no cells. Any amount, such as "trace" or "2", is an inexact true. */
-export function createFlagParser(kind: BooleanField | 'hadStool'): ValueParser<boolean> {
+export function createFlagParser(
+  kind: BooleanField | 'hadStool',
+  samples: readonly string[],
+): ValueParser<boolean> {
   const findValue = createLookup(
     kind,
     listSynonymPairs({ yes: [...YES_WORDS, ...HEADER_SYNONYMS[kind], '1'], no: NO_WORDS }),
@@ -123,6 +141,8 @@ export function createFlagParser(kind: BooleanField | 'hadStool'): ValueParser<b
       yes: [...SOME_WORDS, ...MILD_WORDS, ...STRONG_WORDS, ...SEVERE_WORDS, ...TRACE_WORDS],
     }),
   );
+  const markMeanings = inferMarkMeanings(samples);
+  const hasCheckMarks = samples.some((text) => CHECK_MARK_PATTERN.test(text));
 
   /** Returns true for two affirmative phrases in a row, such as "a bit" and "on paper". */
   function isAffirmativePair(text: string): boolean {
@@ -135,7 +155,11 @@ export function createFlagParser(kind: BooleanField | 'hadStool'): ValueParser<b
   }
 
   return (text) => {
-    const match = findValue(text);
+    // Among check marks, "x" may be another mark or a cross.
+    if (hasCheckMarks && foldText(text) === 'x') {
+      return null;
+    }
+    const match = findValue(markMeanings.get(foldText(text)) ?? text);
     // A qualified "no", as in "no, only when wiping", is not understood.
     if (match?.isExact || match?.value === 'yes') {
       return { value: match.value === 'yes', isExact: match.isExact };

@@ -56,12 +56,14 @@ const FILLER_WORDS = 'a and or like normal ideal stool como una comme une 正常
 const CHINESE_DIGITS = '一二三四五六七';
 const NUMBER_LABEL =
   'bristol|bss|bsfs|stool|scale|type?|tipo|shape|form[ae]?|no|[tb#]|布里斯托|第|类型';
+/** A symbol, or half of an emoji's surrogate pair. */
+const EMOJI = '[\\u2600-\\u2bff\\ud800-\\udfff]';
 /** "4", "04", "4.0" or "4型". */
 const ARABIC_NUMBER = '0?([1-7])(?:[.,]0+)? ?[型类级]?';
 const CHINESE_NUMBER = `([${CHINESE_DIGITS}])[型类级]`;
 /** Captures the digit or the Chinese digit after any labels, and a description without digits. */
 const NUMBER_PATTERN = new RegExp(
-  `^(?:(?:${NUMBER_LABEL})[ .:_-]*)*(?:${ARABIC_NUMBER}|${CHINESE_NUMBER})(\\D*)$`,
+  `^(?:(?:${NUMBER_LABEL}|${EMOJI})[ .:_-]*)*(?:${ARABIC_NUMBER}|${CHINESE_NUMBER})(\\D*)$`,
 );
 const COUNT_UNITS = 'x|×|times?|veces|vez|vezes|mal|fois|次';
 /** A count such as "3x", or a date such as "4-Mar", which is how a spreadsheet saves "3-4". */

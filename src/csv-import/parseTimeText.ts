@@ -2,7 +2,13 @@ import { MAX_UTC_OFFSET_MINUTES } from '../entries/recordLimits';
 import { DAY_MS, HOUR_MS, MINUTE_MS, MINUTES_PER_HOUR, SECOND_MS } from '../utils/timeUnits';
 import { foldText } from '../utils/foldText';
 import { MAX_VALUE_LENGTH } from './cellText';
-import { DAY_PERIOD_NAMES, NOON_NAMES, RANGE_WORDS, ZONE_OFFSET_HOURS } from './dateWords';
+import {
+  DAY_PERIOD_NAMES,
+  NOON_NAMES,
+  RANGE_START_WORDS,
+  RANGE_WORDS,
+  ZONE_OFFSET_HOURS,
+} from './dateWords';
 
 const NOON_HOUR = 12;
 
@@ -42,6 +48,7 @@ const OFFSET_PATTERN = new RegExp(
 );
 /** A hyphen is a minus sign after a "T", seconds or "gmt", and in "8:05-0500", but not in "8:05-8:15". */
 const MINUS_SIGN_CONTEXT_PATTERN = /^t\d|:\d\d:\d\d|utc|gmt|:\d\d ?-\d{4}$/;
+const RANGE_START_PATTERN = new RegExp(`^(?:${RANGE_START_WORDS})`);
 const RANGE_SEPARATOR_PATTERN = new RegExp(`[-~至到]| (?:${RANGE_WORDS}) `);
 const LEADING_CLOCK_PATTERN = /^[\d:.]+/;
 
@@ -128,7 +135,9 @@ function parseSingleTime(foldedText: string): TimeOfDay | null {
 /** Returns the start of "8:05-8:15 pm" or of Notion's "8:05 pm (gmt-5) → 8:15 pm". */
 function parseTimeRange(foldedText: string): TimeOfDay | null {
   const hasArrow = foldedText.includes('→');
-  const parts = foldedText.split(hasArrow ? '→' : RANGE_SEPARATOR_PATTERN);
+  const parts = foldedText
+    .replace(RANGE_START_PATTERN, '')
+    .split(hasArrow ? '→' : RANGE_SEPARATOR_PATTERN);
   const [startText = '', endText = ''] = parts.map((part) => part.trim());
   const end = parseSingleTime(endText);
   // Only after an arrow can the end be other than a time: it has a date if it is on another day.

@@ -33,7 +33,7 @@ function createValueParser(field: ValueField, { samples }: CsvColumn): ValuePars
   }
   return field in CHOICE_VALUES
     ? createChoiceParser(field as ChoiceField, samples)
-    : createFlagParser(field as BooleanField);
+    : createFlagParser(field as BooleanField, samples);
 }
 
 function readNote(row: RowReader, { note: column, utcOffsetMinutes }: ColumnMap): string {

@@ -7,7 +7,7 @@ import type { RowReader } from './RowReader';
 
 /** Returns a function that is false for a row which states that there was no bowel movement. */
 export function createHadStoolReader(columns: ColumnMap): (row: RowReader) => boolean {
-  const parseFlag = memoizeFunction(createFlagParser('hadStool'));
+  const parseFlag = memoizeFunction(createFlagParser('hadStool', columns.hadStool?.samples ?? []));
   const noStoolKeys = new Set(splitSynonyms(NO_STOOL_WORDS).map(getLookupKey));
   const isNoStoolText = memoizeFunction((text: string) => noStoolKeys.has(getLookupKey(text)));
 

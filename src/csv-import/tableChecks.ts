@@ -23,6 +23,15 @@ function isTruncated({ columns, rows }: CsvTable, columnMap: ColumnMap, text: st
   return columnMap.id !== undefined && shortRowIndex === rows.length - 1 && !endsWithLineBreak;
 }
 
+/** Returns true if the date and shape columns occur twice, as in months that stand side by side. */
+function hasAdjacentTable({ columns }: CsvTable, { date, shape }: ColumnMap): boolean {
+  return [date, shape].every((column) =>
+    columns.some(
+      (other) => other !== column && other.name === column?.name && other.samples.length > 0,
+    ),
+  );
+}
+
 /** Throws an ImportError if no answer in the preview can make `table` importable. */
 export function assertTableIsReadable(table: CsvTable, columnMap: ColumnMap, text: string): void {
   const { columns, rows } = table;
@@ -32,6 +41,9 @@ export function assertTableIsReadable(table: CsvTable, columnMap: ColumnMap, tex
   }
   if (columnMap.date === undefined && !columns.some(containsDates)) {
     throw new ImportError(dateHeader ? 'unreadableDates' : 'notALog');
+  }
+  if (hasAdjacentTable(table, columnMap)) {
+    throw new ImportError('multipleTables');
   }
   if (isTruncated(table, columnMap, text)) {
     throw new ImportError('truncated');

@@ -9,6 +9,7 @@ export type ImportErrorCode =
   | 'truncated'
   | 'unclosedQuote'
   | 'unreadableDates'
+  | 'multipleTables'
   | 'newerVersion'
   | 'fileTooLarge'
   | 'tooManyRows'

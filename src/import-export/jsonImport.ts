@@ -11,6 +11,7 @@ import { parseRows, type ParsedRows, type RowFailure } from './parsedRows';
 const LOG_KEY_PATTERN = /"(?:app|schemaVersion|entries|startAt)"\s*:/;
 /** Stands in for a missing id during validation, before one is derived from the content. */
 const PLACEHOLDER_ID = 'none';
+const ROW_COUNTER_PATTERN = /^\d{1,6}$/;
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -52,12 +53,22 @@ function listContent(row: Record<string, unknown>, entry: Entry): unknown[] {
     .map((field) => [field, row[field]]);
 }
 
+/** Returns the row's UUID, or null if it has no id. An id of another type is left to validation. */
+function readId({ id, startAt }: Record<string, unknown>): unknown {
+  const sourceId = typeof id === 'number' ? String(id) : id || null;
+  if (typeof sourceId !== 'string') {
+    return sourceId;
+  }
+  // Unrelated files share their row counters, so one identifies an entry only together with startAt.
+  const isRowCounter = ROW_COUNTER_PATTERN.test(sourceId) && typeof startAt === 'string';
+  return convertSourceId(isRowCounter ? `${sourceId} ${startAt}` : sourceId);
+}
+
 function parseRow(row: unknown, generateId: (content: unknown) => string): Entry | RowFailure {
   if (!isObject(row)) {
     return { reason: 'notAnEntry' };
   }
-  const sourceId = typeof row.id === 'number' ? String(row.id) : row.id || null;
-  const id = typeof sourceId === 'string' ? convertSourceId(sourceId) : sourceId;
+  const id = readId(row);
   const result = parseEntryRecord({ ...convertLegacyValues(row), id: id ?? PLACEHOLDER_ID });
   if (!result.success) {
     return { reason: result.reason, detail: result.field };

@@ -85,6 +85,7 @@ it.each([
 
 it.each([
   ['Bristol', 'Type 3', { shape: 3 }],
+  ['Bristol', '🟤 Type 3', { shape: 3 }],
   ['Bristol', '3.0', { shape: 3 }],
   ['Bristol', 'Type 4: Like a sausage or snake, smooth and soft', { shape: 4 }],
   ['Bristol', 'Watery, no solid pieces', { shape: 7 }],

@@ -61,6 +61,8 @@ describe('column selection', () => {
 
 it.each([
   ['no header', '2025-03-14 08:05,Type 4'],
+  ['no header and a time column', '2025-03-14,8:05 AM,Type 4'],
+  ['a key beside it', 'Date,Type,,Bristol key\n2025-03-14 8:05,4,,Type 1 - hard lumps'],
   ['year, month and day columns', 'Year,Month,Day,Time,Type\n2025,March,14,8:05,4'],
   ['an AM/PM column', 'Date,Time,AM/PM,Type\n2025-03-14,8:05,AM,4'],
   ['a start column named "Von"', 'Datum;Von;Bis;Typ\n14.03.2025;8:05;8:10;4'],
@@ -73,6 +75,26 @@ it.each([
     entries: [{ startAt: parseLocalTime('2025-03-14T08:05'), shape: 4 }],
     skippedRows: [],
   });
+});
+
+it('reads the rows above a repeated header that has an added column', () => {
+  const { entries } = parseText('Date,Type,\n2025-03-14,4,\nDate,Type,Blood\n2025-04-14,5,yes');
+
+  expect(entries).toMatchObject([
+    { shape: 4, blood: false },
+    { shape: 5, blood: true },
+  ]);
+});
+
+it.each([
+  ['x', '', true],
+  ['x', '✓', false],
+  ['O', 'N', true],
+  ['O', 'Y', false],
+])('reads "%s" in a column that also has "%s" as %s', (text, otherText, expectedValue) => {
+  const { entries } = parseText(`Date,Blood\n2025-03-14,${text}\n2025-03-15,${otherText}`);
+
+  expect(entries[0].blood).toBe(expectedValue);
 });
 
 it('reports each skipped row with the number that a spreadsheet shows', () => {

@@ -23,6 +23,12 @@ it.each([
   ['a workbook', 'notText', 'PK\x03\x04\x14\0\x06\0'],
   ['a PDF', 'notText', '%PDF-1.7\n1 0 obj <</Title (Report 2025-03-14)>>'],
   ['unreadable dates', 'unreadableDates', 'Date,Type\nMonday,4'],
+  ['tables side by side', 'multipleTables', 'Date,Type,,Date,Type\n2025-03-14,4,,2025-04-14,5'],
+  [
+    'stacked tables with different columns',
+    'multipleTables',
+    'Date,Type,Blood\n2025-03-14,4,0\nDate,Blood,Type\n2025-04-14,0,5',
+  ],
   ['truncated JSON', 'truncated', buildJsonExport(ENTRIES, TEST_NOW).slice(0, -40)],
   ['JSON below a comment', 'truncated', `// My log\n${buildJsonExport(ENTRIES, TEST_NOW)}`],
   ['a truncated CSV export', 'truncated', buildCsvExport(ENTRIES).slice(0, -40)],

@@ -66,6 +66,14 @@ it('keeps two identical rows without an id as two entries, and adds neither twic
   expect((await importFiles(text, text)).entries).toHaveLength(2);
 });
 
+it('does not replace an entry with an unrelated row that has the same row counter', async () => {
+  const texts = ['2025-03-01T08:00:00Z', '2026-03-01T08:00:00Z'].map((startAt) =>
+    JSON.stringify([{ id: 1, startAt, updatedAt: startAt }]),
+  );
+
+  expect((await importFiles(...texts)).entries).toHaveLength(2);
+});
+
 it('derives an id without reading a deeply nested unknown field', () => {
   const nestedArray = '['.repeat(50_000) + ']'.repeat(50_000);
   const text = `[{"startAt": "${RECORD.startAt}", "extra": ${nestedArray}}]`;
