@@ -17,6 +17,8 @@ const USAGE =
   'Usage: npm run --silent import:preview -- [--date-order dayFirst|monthFirst] ' +
   '[--date-column N] [--time-column N|none] [--shape-column N|none] [--repeat-dates] FILE...';
 
+const ENCODING_HINT = 'If these names are garbled, save the file as UTF-8 first.';
+
 function parseArguments(): { filePaths: string[]; options: CsvOptions } {
   const stringOption = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
@@ -60,8 +62,8 @@ function describeOpenQuestion({ openQuestion, ambiguousDate, columns }: CsvAnaly
     .map(({ index, name }) => `${index + 1} "${getExcerpt(name)}"`)
     .join(', ');
   return openQuestion === 'dateColumn'
-    ? `The date column was not recognised. Pass --date-column with one of: ${columnList}.`
-    : `No shape column was recognised, so this may not be a log. Pass --shape-column with "none" or one of: ${columnList}.`;
+    ? `The date column was not recognised. Pass --date-column with one of: ${columnList}. ${ENCODING_HINT}`
+    : `No shape column was recognised, so this may not be a log. Pass --shape-column with "none" or one of: ${columnList}. ${ENCODING_HINT}`;
 }
 
 async function parseFile(filePath: string, options: CsvOptions): Promise<ParsedFile> {
