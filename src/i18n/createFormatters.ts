@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../utils/timeUnits';
+
 type FormatTimestamp = (timestamp: number) => string;
 
 /** Locale-aware formats. The examples are for en-US. */
@@ -34,13 +36,21 @@ function capitalizeText(text: string): string {
 
 /** With a null `uses24HourClock`, the locale selects the clock. */
 export function createFormatters(locale: string, uses24HourClock: boolean | null): Formatters {
-  function createDateFormat(options: Intl.DateTimeFormatOptions): FormatTimestamp {
+  function createWallClockFormat(options: Intl.DateTimeFormatOptions): FormatTimestamp {
     // Construction takes milliseconds on a phone, so it is deferred to the first use.
     let dateFormat: Intl.DateTimeFormat | undefined;
     return (timestamp) => {
-      dateFormat ??= new Intl.DateTimeFormat(locale, options);
+      dateFormat ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
       return dateFormat.format(timestamp);
     };
+  }
+
+  // After the device changes its time zone, Hermes's Date keeps the old one while Intl reads the new
+  // one. Days are computed with Date, so the offset must come from Date too.
+  function createDateFormat(options: Intl.DateTimeFormatOptions): FormatTimestamp {
+    const formatWallClock = createWallClockFormat(options);
+    return (timestamp) =>
+      formatWallClock(timestamp - new Date(timestamp).getTimezoneOffset() * MINUTE_MS);
   }
 
   const hourOptions: Intl.DateTimeFormatOptions = { hour: 'numeric' };
@@ -55,8 +65,8 @@ export function createFormatters(locale: string, uses24HourClock: boolean | null
 
   return {
     formatTime: createDateFormat(timeOptions),
-    formatWallClockTime: createDateFormat({ ...timeOptions, timeZone: 'UTC' }),
-    formatWallClockHour: createDateFormat({ ...hourOptions, timeZone: 'UTC' }),
+    formatWallClockTime: createWallClockFormat(timeOptions),
+    formatWallClockHour: createWallClockFormat(hourOptions),
     formatDate: createDateFormat(dateOptions),
     formatDateTime: createDateFormat({ ...dateOptions, ...timeOptions }),
     formatMonthDay: createDateFormat({ month: 'short', day: 'numeric' }),

@@ -22,3 +22,16 @@ it('formats a number with the separators of the locale', () => {
 it('capitalises the month heading of a language with lower-case months', () => {
   expect(createFormatters('fr-FR', null).formatMonthYear(timestamp)).toBe('Mars 2026');
 });
+
+it('uses the time zone of Date when the default of Intl differs', () => {
+  const { DateTimeFormat } = Intl;
+  const constructorSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { timeZone: 'Pacific/Honolulu', ...options }),
+    );
+  const text = createFormatters('en-US', null).formatMonthYear(parseLocalTime('2026-03-01T00:00'));
+  constructorSpy.mockRestore();
+
+  expect(text).toBe('March 2026');
+});
