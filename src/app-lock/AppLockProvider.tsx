@@ -49,7 +49,7 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactNod
         <IsLockedContext value={isLocked}>{children}</IsLockedContext>
       </View>
       {isLocked && (
-        <View aria-modal style={StyleSheet.absoluteFill}>
+        <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
           <StatusBar style="auto" />
           <LockScreen lockedAt={lockedAt} onUnlock={unlockApp} />
         </View>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Entry } from '../entries/entry';
 import { Landscape } from '../scene/Landscape';
 import type { Sky } from '../scene/useSky';
+import { useSideInsets } from '../ui/layout';
 import { RADII, READABLE_WIDTH, SPACING } from '../ui/tokens';
 import { SceneIllustration } from './SceneIllustration';
 import { StickerField } from './StickerField';
@@ -30,8 +31,10 @@ export function HomeScene({ sky, todayEntries, lastEntryAt }: HomeSceneProps): R
   return (
     <View style={[styles.scene, { paddingTop }]}>
       <Landscape sky={sky} />
-      <View style={styles.count}>
-        <TodayCount count={todayEntries.length} lastEntryAt={lastEntryAt} textColor={sky.text} />
+      <View style={useSideInsets()}>
+        <View style={styles.count}>
+          <TodayCount count={todayEntries.length} lastEntryAt={lastEntryAt} textColor={sky.text} />
+        </View>
       </View>
       <View style={{ height }}>
         <SceneIllustration

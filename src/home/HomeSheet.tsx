@@ -6,7 +6,7 @@ import { useStorageDamage } from '../backup/useStorageDamage';
 import type { Entry } from '../entries/entry';
 import { EntryRow } from '../entry-list/EntryRow';
 import { Card } from '../ui/Card';
-import { useContentPadding } from '../ui/layout';
+import { useContentPadding, useSideInsets } from '../ui/layout';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
@@ -44,7 +44,7 @@ function TodayTimeline({ todayEntries, isLogEmpty }: HomeSheetProps): ReactNode 
 export function HomeSheet(props: HomeSheetProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.sheet}>
+    <View style={[styles.sheet, useSideInsets()]}>
       <View style={[useContentPadding(), styles.column]}>
         <StartControls />
         <StorageNotice />

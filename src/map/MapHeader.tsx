@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSideInsets } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useThemeColors } from '../ui/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../ui/tokens';
@@ -45,8 +46,12 @@ export function MapHeader({
   onLayout,
 }: MapHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const safePadding = { paddingTop: insets.top + 10, paddingRight: insets.right + SPACING.screen };
+  const { paddingLeft, paddingRight } = useSideInsets();
+  const safePadding = {
+    paddingTop: useSafeAreaInsets().top + 10,
+    paddingLeft: paddingLeft + SPACING.screen,
+    paddingRight: paddingRight + SPACING.screen,
+  };
   return (
     <View onLayout={onLayout} style={[styles.header, safePadding]}>
       <HeaderScrim />
@@ -83,7 +88,7 @@ export function MapHeader({
 
 const styles = StyleSheet.create({
   // The header precedes the map in reading order and is drawn over it.
-  header: { zIndex: 1, gap: SPACING.sm, paddingLeft: SPACING.screen, pointerEvents: 'box-none' },
+  header: { zIndex: 1, gap: SPACING.sm, pointerEvents: 'box-none' },
   scrim: { pointerEvents: 'none' },
   row: {
     minHeight: MIN_TOUCH_SIZE,

@@ -2,6 +2,7 @@ import { useLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSideInsets } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
@@ -14,13 +15,14 @@ export function ScaleBar({ camera, bottom }: { camera: Camera; bottom: number })
   const { t } = useTranslation();
   const styles = useStyles();
   const backgroundColor = useFallbackColors().paper;
+  const left = useSideInsets().paddingLeft + SPACING.md;
   const [{ measurementSystem }] = useLocales();
   const { distance, unit, width } = computeScale(
     camera.resolution * getMetersPerWorldUnit(camera),
     measurementSystem === 'us' || measurementSystem === 'uk' ? 'imperial' : 'metric',
   );
   return (
-    <View aria-hidden style={[styles.container, { bottom, backgroundColor }]}>
+    <View aria-hidden style={[styles.container, { left, bottom, backgroundColor }]}>
       <Text variant="small" color="secondaryText">
         {t(`map.scale.${unit}`, { distance })}
       </Text>
@@ -32,7 +34,6 @@ export function ScaleBar({ camera, bottom }: { camera: Camera; bottom: number })
 const useStyles = createThemedStyles((colors) => ({
   container: {
     position: 'absolute',
-    left: SPACING.md,
     marginBottom: SPACING.xl,
     padding: SPACING.sm,
     borderRadius: SPACING.md,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Entry } from '../entries/entry';
 import { EntryList } from '../entry-list/EntryList';
-import { useIsWideLayout } from '../ui/layout';
+import { useIsWideLayout, useSideInsets } from '../ui/layout';
 import { createThemedStyles } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
 import { useBackHandler } from '../ui/useBackHandler';
@@ -57,6 +57,7 @@ export function SelectionSheet({
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isWideLayout = useIsWideLayout();
+  const { paddingLeft, paddingRight } = useSideInsets();
   const singleEntry = getSingleEntry(entries);
   const isList = singleEntry === undefined;
   const listHeight = Math.round(availableHeight * LIST_HEIGHT_FRACTION);
@@ -77,7 +78,9 @@ export function SelectionSheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       containerStyle={isWideLayout && styles.wideContainer}
-      style={isWideLayout && styles.wideSheet}
+      style={
+        isWideLayout ? styles.wideSheet : { marginLeft: paddingLeft, marginRight: paddingRight }
+      }
     >
       {isFocused && <BackButtonListener onBack={onClose} />}
       {isList ? (

@@ -43,7 +43,9 @@ export function DialogSheet({
   return (
     <View
       role="dialog"
-      aria-modal
+      // View ignores aria-modal. Without this prop, Fabric also mounts the children outside this
+      // view, where their escape gesture does not reach it.
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={cancelDialog}
       style={[StyleSheet.absoluteFill, styles.overlay]}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
-import { IsTabScreenContext, useBottomMargin } from './layout';
+import { IsTabScreenContext, useBottomMargin, useSideInsets } from './layout';
 import { navigateBack } from './navigateBack';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -32,14 +32,9 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
   const isTabScreen = useContext(IsTabScreenContext);
-  const safePadding = {
-    paddingTop: insets.top,
-    paddingLeft: isTabScreen ? 0 : insets.left,
-    paddingRight: insets.right,
-  };
+  const safePadding = { paddingTop: useSafeAreaInsets().top, ...useSideInsets() };
   return (
     <View style={[styles.screen, safePadding]}>
       <View style={[styles.column, { maxWidth }]}>

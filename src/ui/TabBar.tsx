@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
 import { TAB_BAR_HEIGHT, useBottomMargin, useIsWideLayout } from './layout';
+import { TabListView } from './TabListView';
 import { Text } from './Text';
 import { createThemedStyles, useThemeColors } from './theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from './tokens';
@@ -40,7 +41,7 @@ export function TabBar({ items }: { items: readonly TabItem[] }): ReactNode {
           style={[StyleSheet.absoluteFill, styles.fade]}
         />
       )}
-      <View role="tablist" style={[styles.bar, isRail ? styles.rail : styles.pill]}>
+      <TabListView style={[styles.bar, isRail ? styles.rail : styles.pill]}>
         {items.map(({ label, icon, isSelected, onPress }) => {
           const color = isSelected ? 'accentText' : 'secondaryText';
           return (
@@ -65,7 +66,7 @@ export function TabBar({ items }: { items: readonly TabItem[] }): ReactNode {
             </Touchable>
           );
         })}
-      </View>
+      </TabListView>
     </View>
   );
 }

@@ -40,6 +40,9 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         { ...TYPOGRAPHY[variant], ...fontStyle, color: colors[color], textAlign: align },
+        // Fitting does not scale a lineHeight. If layout rounds the frame below it, no size fits,
+        // and the text shrinks to 4 points.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
       {...props}

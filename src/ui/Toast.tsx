@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useIsScreenReaderEnabled } from '../utils/useIsScreenReaderEnabled';
 import { FadeInView } from './FadeInView';
 import { TAB_BAR_HEIGHT, useBottomMargin } from './layout';
@@ -34,7 +35,7 @@ export function Toast({
   }, [isScreenReaderOn, onHide]);
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <KeyboardStickyView style={[styles.container, { bottom }]}>
       <FadeInView style={styles.toast}>
         <Text role="status" variant="control" color="onInverseSurface" style={styles.message}>
           {message}
@@ -58,7 +59,7 @@ export function Toast({
           ))}
         </View>
       </FadeInView>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -23,6 +23,14 @@ export function useBottomClearance(): number {
   return useBottomMargin() + (hasTabBar ? TAB_BAR_HEIGHT : 0);
 }
 
+/** Returns the widths that a notch or a navigation bar covers at a screen's sides, in landscape. */
+export function useSideInsets(): { paddingLeft: number; paddingRight: number } {
+  const { left, right } = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
+  const hasRail = useContext(IsTabScreenContext) && isWideLayout;
+  return { paddingLeft: hasRail ? 0 : left, paddingRight: right };
+}
+
 interface ContentPadding {
   paddingTop: number;
   paddingHorizontal: number;
