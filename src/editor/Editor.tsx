@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { EntryDraft } from '../entries/entry';
@@ -9,10 +9,11 @@ import { useActiveSession, useStores } from '../storage/useStores';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { logError } from '../utils/logError';
-import { buildDraft, createDraftStore, DraftStoreContext } from './draftStore';
+import { buildDraft, createDraftStore, DraftStoreContext, hasUnsavedChanges } from './draftStore';
 import { EditorFields, type EditorFieldsHandle } from './EditorFields';
 import { LeaveGuard } from './LeaveGuard';
 import { validateDraftState } from './useFieldError';
@@ -30,14 +31,33 @@ export function Editor({ initialDraft }: { initialDraft: EntryDraft }): ReactNod
   const deleteEntry = useConfirmedDeletion();
   const fields = useRef<EditorFieldsHandle>(null);
   const [draftStore] = useState(() => createDraftStore(initialDraft));
-  const [isNewEntry] = useState(storedEntry === undefined);
+  const [isNewEntry, setIsNewEntry] = useState(storedEntry === undefined);
   const [status, setStatus] = useState<EditorStatus>('editing');
+  const closeEditor = useCallback(() => setStatus('finished'), []);
+  // Deferred, because the Editor's own deletion clears `storedEntry` one render before `status` changes.
+  const isDeletedExternally = useDeferredValue(
+    !isNewEntry && storedEntry === undefined && status !== 'finished',
+  );
 
   useEffect(() => {
     if (storedEntry !== undefined) {
       draftStore.setState({ baseDraft: storedEntry });
     }
   }, [draftStore, storedEntry]);
+
+  // startTimer saves an ended session before it starts the next one.
+  useEffect(
+    () =>
+      sessionStore.subscribe(({ session }) => {
+        if (isNewEntry && session?.endAt === null && entryStore.findEntry(id) !== undefined) {
+          setIsNewEntry(false);
+          if (!hasUnsavedChanges(draftStore.getState())) {
+            closeEditor();
+          }
+        }
+      }),
+    [closeEditor, draftStore, entryStore, id, isNewEntry, sessionStore],
+  );
 
   const handleSave = useAsyncAction(async () => {
     if (status === 'finished') {
@@ -50,7 +70,7 @@ export function Editor({ initialDraft }: { initialDraft: EntryDraft }): ReactNod
     }
     try {
       await saveDraft(buildDraft(draftStore.getState()));
-      setStatus('finished');
+      closeEditor();
     } catch (error) {
       logError('Saving an entry failed', error);
       setStatus('saveFailed');
@@ -59,13 +79,13 @@ export function Editor({ initialDraft }: { initialDraft: EntryDraft }): ReactNod
 
   const handleDelete = useAsyncAction(async () => {
     if (storedEntry !== undefined && (await deleteEntry(storedEntry))) {
-      setStatus('finished');
+      closeEditor();
     }
   });
 
   async function handleDiscard(): Promise<void> {
     await sessionStore.clearSession(id);
-    setStatus('finished');
+    closeEditor();
   }
 
   return (
@@ -79,7 +99,8 @@ export function Editor({ initialDraft }: { initialDraft: EntryDraft }): ReactNod
       <Screen
         title={t(isNewEntry ? 'editor.newTitle' : 'editor.editTitle')}
         headerActions={
-          !isNewEntry && (
+          !isNewEntry &&
+          !isDeletedExternally && (
             <IconButton
               icon={Trash}
               color="danger"
@@ -90,12 +111,13 @@ export function Editor({ initialDraft }: { initialDraft: EntryDraft }): ReactNod
         }
         footer={
           <>
+            {isDeletedExternally && <Notice message={t('editor.deletedExternally')} />}
             <FieldError message={status === 'saveFailed' ? t('editor.saveFailed') : undefined} />
             <Button label={t('common.save')} onPress={handleSave} />
           </>
         }
       >
-        <EditorFields ref={fields} entryId={id} />
+        <EditorFields ref={fields} entryId={id} onDeleted={closeEditor} />
       </Screen>
     </DraftStoreContext>
   );

@@ -29,9 +29,11 @@ function findFirstInvalidCard(errors: DraftErrors): ValidatedCard {
 
 export const EditorFields = memo(function EditorFields({
   entryId,
+  onDeleted,
   ref,
 }: {
   entryId: string;
+  onDeleted: () => void;
   ref: Ref<EditorFieldsHandle>;
 }): ReactNode {
   const { t } = useTranslation();
@@ -49,7 +51,7 @@ export const EditorFields = memo(function EditorFields({
 
   return (
     <FormContent ref={scrollView}>
-      <ConflictCard entryId={entryId} />
+      <ConflictCard entryId={entryId} onDeleted={onDeleted} />
       <ShapeCard />
       <View onLayout={(event) => recordOffset('times', event)}>
         <TimesCard />

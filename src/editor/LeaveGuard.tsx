@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { StackActions, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -48,7 +48,8 @@ export function LeaveGuard({
 
   useEffect(() => {
     if (isFinished) {
-      navigation.goBack();
+      // Without `target`, the action pops the top screen, which a shortcut may have pushed meanwhile.
+      navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
     }
   }, [isFinished, navigation]);
 

@@ -8,7 +8,6 @@ import { useStores } from '../storage/useStores';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { navigateBack } from '../ui/navigateBack';
 import { Text } from '../ui/Text';
 import { usePresentToast } from '../ui/ToastProvider';
 import { SPACING } from '../ui/tokens';
@@ -27,7 +26,7 @@ function getConflictKind(otherVersion: Entry | undefined): 'edited' | 'deleted' 
   return otherVersion.deletedAt === null ? 'edited' : 'deleted';
 }
 
-function ConflictChoices({ entry }: { entry: Entry }): ReactNode {
+function ConflictChoices({ entry, onDeleted }: { entry: Entry; onDeleted: () => void }): ReactNode {
   const { t } = useTranslation();
   const { entryStore } = useStores();
   const presentToast = usePresentToast();
@@ -46,7 +45,7 @@ function ConflictChoices({ entry }: { entry: Entry }): ReactNode {
       presentUndoToast({ message: t('entry.deletion.done') }, () =>
         entryStore.restoreEntries([{ ...entry, updatedAt }]),
       );
-      navigateBack();
+      onDeleted();
     } else {
       presentToast({ message: t('sync.conflict.resolved') });
     }
@@ -95,10 +94,18 @@ function ConflictChoices({ entry }: { entry: Entry }): ReactNode {
 }
 
 /** Shows both versions of an entry that is marked as a conflict, and otherwise nothing. */
-export function ConflictCard({ entryId }: { entryId: string }): ReactNode {
+export function ConflictCard({
+  entryId,
+  onDeleted,
+}: {
+  entryId: string;
+  onDeleted: () => void;
+}): ReactNode {
   const { entryStore } = useStores();
   const entry = useStore(entryStore, () => entryStore.findEntry(entryId));
-  return entry !== undefined && isConflict(entry) ? <ConflictChoices entry={entry} /> : null;
+  return entry !== undefined && isConflict(entry) ? (
+    <ConflictChoices entry={entry} onDeleted={onDeleted} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -184,6 +184,15 @@ describe('a conflict', () => {
     expect(services.remoteConnector.syncStore.listRows()).toMatchObject(expectedRows);
   });
 
+  it('closes an Editor with unsaved changes after a deletion on all devices', async () => {
+    await openConflict(tombstone);
+    await pressControl('radio', '7 · Liquid');
+
+    await pressButton('Delete on all devices');
+
+    expect(screen).toHavePathname('/conflicts');
+  });
+
   it('deletes on all devices, and Undo returns the entry', async () => {
     const services = await openConflict(tombstone);
 
