@@ -5,4 +5,5 @@ module.exports = {
   version: require('../package.json').version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  plugins: [['expo-router', { sitemap: false }]],
 };

@@ -18,7 +18,14 @@ export interface FakeSyncSwitches {
   isRefusing: boolean;
 }
 
+export interface FakeSyncContent {
+  remoteEntries: RemoteEntry[];
+  shardVersions: number[];
+  writeCount: number;
+}
+
 export interface FakeSyncStore extends SyncStore {
+  content: FakeSyncContent;
   store: StoreApi<FakeSyncSwitches>;
   /** Returns the entries and tombstones, regardless of the switches. */
   listRows(): Entry[];
@@ -34,9 +41,11 @@ export function createFakeSyncStore(): FakeSyncStore {
     isFailing: false,
     isRefusing: false,
   }));
-  const shardVersions = SYNC_SHARDS.map(() => 0);
-  let remoteEntries: RemoteEntry[] = [];
-  let writeCount = 0;
+  const content: FakeSyncContent = {
+    remoteEntries: [],
+    shardVersions: SYNC_SHARDS.map(() => 0),
+    writeCount: 0,
+  };
 
   async function applySwitches(): Promise<void> {
     const { delayMs, isFailing, isRefusing } = store.getState();
@@ -49,33 +58,36 @@ export function createFakeSyncStore(): FakeSyncStore {
   }
 
   function writeRows(entries: readonly Entry[]): void {
-    remoteEntries = mergePushedEntries(remoteEntries, entries);
-    writeCount += 1;
-    entries.forEach(({ id }) => (shardVersions[getSyncShard(id)] = writeCount));
+    content.remoteEntries = mergePushedEntries(content.remoteEntries, entries);
+    content.writeCount += 1;
+    entries.forEach(({ id }) => (content.shardVersions[getSyncShard(id)] = content.writeCount));
   }
 
   return {
+    content,
     store,
     writeRows,
-    listRows: () => remoteEntries.map(({ entry }) => entry),
+    listRows: () => content.remoteEntries.map(({ entry }) => entry),
 
     writeOverlappingRow(entry) {
-      remoteEntries = remoteEntries.filter((row) => row.entry.id !== entry.id);
+      content.remoteEntries = content.remoteEntries.filter((row) => row.entry.id !== entry.id);
       writeRows([entry]);
     },
 
     async pull(since) {
       await applySwitches();
       const pulledVersions: number[] = JSON.parse(since ?? '[]');
-      const entriesByShard = groupItems(remoteEntries, ({ entry }) => getSyncShard(entry.id));
+      const entriesByShard = groupItems(content.remoteEntries, ({ entry }) =>
+        getSyncShard(entry.id),
+      );
       const changedShards = SYNC_SHARDS.filter(
-        (shard) => shardVersions[shard] !== pulledVersions[shard],
+        (shard) => content.shardVersions[shard] !== pulledVersions[shard],
       );
       return {
         entriesByShard: new Map(
           changedShards.map((shard) => [shard, entriesByShard.get(shard) ?? []]),
         ),
-        cursor: JSON.stringify(shardVersions),
+        cursor: JSON.stringify(content.shardVersions),
         hasMore: false,
       };
     },

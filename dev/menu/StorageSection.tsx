@@ -1,11 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ReactNode } from 'react';
-import type { KeyValueStore } from '../../src/services/KeyValueStore';
 import { Card } from '../../src/ui/Card';
 import { Chip, ChipGroup } from '../../src/ui/Chip';
 import { Text } from '../../src/ui/Text';
-import { createSeededKeyValueStore } from '../fakes/createSeededKeyValueStore';
-import { buildSampleLog, SAMPLE_NAMES, type SampleName } from '../samples/sampleLogs';
+import { createSampleEnvironment, STORED_ENVIRONMENT, type DevEnvironment } from '../environments';
+import { SAMPLE_NAMES, type SampleName } from '../samples/sampleLogs';
 
 const SAMPLE_LABELS: Record<SampleName, string> = {
   empty: 'Empty log',
@@ -15,12 +13,8 @@ const SAMPLE_LABELS: Record<SampleName, string> = {
   crowdedDay: 'Crowded day',
 };
 
-/** Restarts the app on `keyValueStore`, or on the current store. */
-export type RestartApp = (keyValueStore?: KeyValueStore) => void;
-
-function createSampleStore(name: SampleName): KeyValueStore {
-  return createSeededKeyValueStore(buildSampleLog(name, Date.now()));
-}
+/** Restarts the app in `environment`, or in the current one. */
+export type RestartApp = (environment?: DevEnvironment) => void;
 
 export function StorageSection({ onRestart }: { onRestart: RestartApp }): ReactNode {
   return (
@@ -33,10 +27,10 @@ export function StorageSection({ onRestart }: { onRestart: RestartApp }): ReactN
           <Chip
             key={name}
             label={SAMPLE_LABELS[name]}
-            onPress={() => onRestart(createSampleStore(name))}
+            onPress={() => onRestart(createSampleEnvironment(name))}
           />
         ))}
-        <Chip label="Stored log" onPress={() => onRestart(AsyncStorage)} />
+        <Chip label="Stored log" onPress={() => onRestart(STORED_ENVIRONMENT)} />
         <Chip label="Restart app" onPress={() => onRestart()} />
       </ChipGroup>
     </Card>
