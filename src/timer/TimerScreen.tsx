@@ -26,7 +26,7 @@ import { finishTimer } from './sessionActions';
 import { useConfirmedDiscard } from './useConfirmedDiscard';
 
 /** The height that the clock and the controls need. The illustration gets the remainder. */
-const RESERVED_HEIGHT = 480;
+const RESERVED_HEIGHT = 496;
 const MAX_ILLUSTRATION_WIDTH = 200;
 /** The largest scale at which 3:59:59 fits a window that is 320 wide. */
 const MAX_CLOCK_FONT_SCALE = 1.2;
@@ -79,17 +79,17 @@ function TimerControls({ session }: { session: ActiveSession }): ReactNode {
   return (
     <View style={[styles.sheet, { paddingBottom }]}>
       <View style={[styles.controls, isShortWindow && styles.controlRow]}>
-        {!isShortWindow && (
-          <Text variant="caption" color="secondaryText" align="center" style={styles.hint}>
-            {t('timer.hint')}
-          </Text>
-        )}
         <Button
           label={t('common.done')}
           icon={Check}
           onPress={handleDone}
           style={styles.doneButton}
         />
+        {!isShortWindow && (
+          <Text variant="caption" color="secondaryText" align="center" style={styles.hint}>
+            {t('timer.hint')}
+          </Text>
+        )}
         <Button
           variant="text"
           label={t('common.discard')}
@@ -145,6 +145,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   controls: { width: '100%', maxWidth: 440, gap: SPACING.sm },
   controlRow: { flexDirection: 'row-reverse' },
-  hint: { marginBottom: SPACING.sm },
+  // The previous screen's toast covers the hint. On Done, its Undo would take the press.
+  hint: { minHeight: 56, paddingTop: SPACING.md },
   doneButton: { flexGrow: 1, minHeight: 64 },
 }));
