@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -19,6 +19,7 @@ import { SectionLabel } from '../ui/SectionLabel';
 import { SPOT_ASPECT_RATIO, SpotIllustration } from '../ui/SpotIllustration';
 import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
+import { usePresentToast } from '../ui/ToastProvider';
 import { RADII, SPACING } from '../ui/tokens';
 import { useAsyncAction } from '../ui/useAsyncAction';
 import { ElapsedTime } from './ElapsedTime';
@@ -26,7 +27,7 @@ import { finishTimer } from './sessionActions';
 import { useConfirmedDiscard } from './useConfirmedDiscard';
 
 /** The height that the clock and the controls need. The illustration gets the remainder. */
-const RESERVED_HEIGHT = 496;
+const RESERVED_HEIGHT = 480;
 const MAX_ILLUSTRATION_WIDTH = 200;
 /** The largest scale at which 3:59:59 fits a window that is 320 wide. */
 const MAX_CLOCK_FONT_SCALE = 1.2;
@@ -79,17 +80,17 @@ function TimerControls({ session }: { session: ActiveSession }): ReactNode {
   return (
     <View style={[styles.sheet, { paddingBottom }]}>
       <View style={[styles.controls, isShortWindow && styles.controlRow]}>
+        {!isShortWindow && (
+          <Text variant="caption" color="secondaryText" align="center" style={styles.hint}>
+            {t('timer.hint')}
+          </Text>
+        )}
         <Button
           label={t('common.done')}
           icon={Check}
           onPress={handleDone}
           style={styles.doneButton}
         />
-        {!isShortWindow && (
-          <Text variant="caption" color="secondaryText" align="center" style={styles.hint}>
-            {t('timer.hint')}
-          </Text>
-        )}
         <Button
           variant="text"
           label={t('common.discard')}
@@ -104,6 +105,10 @@ export function TimerScreen(): ReactNode {
   const styles = useStyles();
   const session = useActiveSession();
   const hasSession = session !== null;
+  const presentToast = usePresentToast();
+
+  // The previous entry's Undo would cover Done and take its press.
+  useEffect(() => presentToast(null), [presentToast]);
 
   useFocusEffect(
     useCallback(() => {
@@ -145,7 +150,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   controls: { width: '100%', maxWidth: 440, gap: SPACING.sm },
   controlRow: { flexDirection: 'row-reverse' },
-  // The previous screen's toast covers the hint. On Done, its Undo would take the press.
-  hint: { minHeight: 56, paddingTop: SPACING.md },
+  hint: { marginBottom: SPACING.sm },
   doneButton: { flexGrow: 1, minHeight: 64 },
 }));

@@ -2,7 +2,8 @@ import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { useRequiredContext } from '../utils/useRequiredContext';
 import { Toast, type ToastOptions } from './Toast';
 
-export type PresentToast = (options: ToastOptions) => void;
+/** Replaces the current toast. Null only hides it. */
+export type PresentToast = (options: ToastOptions | null) => void;
 
 const ToastContext = createContext<PresentToast | null>(null);
 
@@ -15,7 +16,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [toast, setToast] = useState<{ key: number; options: ToastOptions } | null>(null);
   const hideToast = useCallback(() => setToast(null), []);
   const presentToast = useCallback<PresentToast>(
-    (options) => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, options })),
+    (options) => setToast((previous) => options && { key: (previous?.key ?? 0) + 1, options }),
     [],
   );
 

@@ -66,6 +66,15 @@ it('saves one entry and returns Home when Start, Done and Save are each tapped t
   expect(screen.getByLabelText('1 entry today')).toBeOnTheScreen();
 });
 
+it('hides the Undo of the previous entry, which would cover Done', async () => {
+  await renderApp();
+  await pressButton('Log 4 · Smooth log now');
+
+  await pressButton('Start');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 it('keeps the session when the discard is cancelled', async () => {
   await runTimer(MINUTE_MS);
   await pressButton('Discard');
