@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TabListView } from '../ui/TabListView';
 import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../ui/tokens';
@@ -19,7 +20,7 @@ export function TabList({ selectedName, onSelect }: TabListProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.list}>
+    <TabListView style={styles.list}>
       {TAB_NAMES.map((name) => {
         const label = t(`insights.tabs.${name}`);
         const isSelected = name === selectedName;
@@ -39,7 +40,7 @@ export function TabList({ selectedName, onSelect }: TabListProps): ReactNode {
           </Touchable>
         );
       })}
-    </View>
+    </TabListView>
   );
 }
 

@@ -7,6 +7,7 @@ import { useEntries } from '../storage/useEntries';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { SPACING } from '../ui/tokens';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { buildSearchIndex, EMPTY_QUERY, isEmptyQuery, searchEntries } from './searchEntries';
 import { SearchFilters, type Filters } from './SearchFilters';
 
@@ -24,6 +25,8 @@ export const SearchResults = memo(function SearchResults({ text }: { text: strin
   );
   const [latestResult] = results;
   const emptyKey = isEmptyQuery(query) ? 'prompt' : 'noMatch';
+  const countText = t('entry.count', { count: results.length });
+  useAnnouncement(isEmptyQuery(query) ? undefined : countText);
 
   return (
     <EntryList
@@ -33,8 +36,8 @@ export const SearchResults = memo(function SearchResults({ text }: { text: strin
         <View>
           <SearchFilters filters={filters} onChange={setFilters} />
           {latestResult && (
-            <View accessible aria-live="polite" style={styles.summary}>
-              <Text variant="figure">{t('entry.count', { count: results.length })}</Text>
+            <View accessible style={styles.summary}>
+              <Text variant="figure">{countText}</Text>
               <Text color="secondaryText">
                 {t('search.latest', { date: formatDate(latestResult.startAt) })}
               </Text>

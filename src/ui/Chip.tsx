@@ -72,5 +72,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.track,
   },
   selectedChip: { backgroundColor: colors.primary },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));
