@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { clickButton, clickControl } from './pageActions';
 
+const SETTLE_DURATION_MS = 500;
+
 test.use({ hasTouch: true });
 
 function getHomeMarker(page) {
@@ -9,7 +11,12 @@ function getHomeMarker(page) {
 
 /** Returns the centre of `locator` once it has stopped moving. */
 async function getCenter(locator) {
-  await locator.hover();
+  // Playwright's own stability check spans two frames, which an animation on the fake clock can skip.
+  await expect(async () => {
+    const initialBox = await locator.boundingBox();
+    await locator.page().clock.runFor(SETTLE_DURATION_MS);
+    expect(await locator.boundingBox()).toEqual(initialBox);
+  }).toPass();
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }
@@ -54,7 +61,8 @@ test('merges the stickers on a pinch and splits them on a tap', async ({ page })
   await pinchMap(page, [360, 340, 320, 300, 260, 200, 140, 100, 60, 40, 30]);
   await expect(getHomeMarker(page)).toHaveAccessibleName(/entries in this area/);
 
-  await getHomeMarker(page).tap();
+  const { x, y } = await getCenter(getHomeMarker(page));
+  await page.touchscreen.tap(x, y);
 
   await expect(getHomeMarker(page)).toHaveAccessibleName(/entries here/);
 });
@@ -88,7 +96,8 @@ test('scrolls the list of a year while it mounts few rows', async ({ page }) => 
     .getByText(/Oct \d+, 2026/)
     .first()
     .textContent();
-  await rows.first().hover();
+  const { x, y } = await getCenter(rows.first());
+  await page.mouse.move(x, y);
 
   await page.mouse.wheel(0, 8000);
 
