@@ -11,9 +11,8 @@ import { Text } from '../ui/Text';
 import { createThemedStyles } from '../ui/theme';
 import { RADII, SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
+import { MONTHS_PER_YEAR } from '../utils/timeUnits';
 import { StepperHeader } from './StepperHeader';
-
-const MONTHS_PER_YEAR = 12;
 
 interface MonthPickerProps {
   selectedMonth: number;

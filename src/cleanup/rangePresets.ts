@@ -1,7 +1,6 @@
 import { getDayRange, getDayStart, getTrailingDaysRange, type TimeRange } from '../entries/days';
 import type { Entry } from '../entries/entry';
-
-const WEEK_DAY_COUNT = 7;
+import { DAYS_PER_WEEK } from '../utils/timeUnits';
 
 export const RANGE_PRESETS = ['today', 'week', 'all'] as const;
 
@@ -14,7 +13,7 @@ export function getPresetRange(
   now: number,
 ): TimeRange {
   if (preset !== 'all') {
-    return getTrailingDaysRange(now, preset === 'week' ? WEEK_DAY_COUNT : 1);
+    return getTrailingDaysRange(now, preset === 'week' ? DAYS_PER_WEEK : 1);
   }
   const firstStartAt = sortedEntries[0]?.startAt ?? now;
   const lastStartAt = sortedEntries.at(-1)?.startAt ?? now;

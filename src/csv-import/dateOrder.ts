@@ -1,8 +1,8 @@
+import { MONTHS_PER_YEAR } from '../utils/timeUnits';
 import type { DateOrder, DateText } from './parseDateText';
 
 /** Two-digit years up to this value are in the 2000s. */
 const MAX_SHORT_YEAR = 70;
-const MONTHS_PER_YEAR = 12;
 /** yy/MM/dd is selected if its dates span this many times less than in any other order. */
 const YEAR_FIRST_SPAN_RATIO = 10;
 

@@ -6,9 +6,9 @@ import { Landscape } from '../scene/Landscape';
 import type { Sky } from '../scene/useSky';
 import { useSideInsets } from '../ui/layout';
 import { RADII, READABLE_WIDTH, SPACING } from '../ui/tokens';
+import { clampValue } from '../utils/clampValue';
 import { SceneIllustration } from './SceneIllustration';
 import { StickerField } from './StickerField';
-import { clampValue } from './stickerPhysics';
 import { TodayCount } from './TodayCount';
 
 const FIELD_HEIGHT_RATIO = 0.2;

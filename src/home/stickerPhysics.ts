@@ -1,4 +1,5 @@
 import type { Tilt } from '../services/TiltSensor';
+import { clampValue } from '../utils/clampValue';
 
 /** A disc. Lengths are in points, velocities in points per second and `angle` in radians. */
 export interface Body {
@@ -32,11 +33,6 @@ const WALL_RESTITUTION = 0.35;
 const MIN_BOUNCE_SPEED = 150;
 const REST_DISTANCE = 0.6;
 const REST_DURATION_SEC = 0.4;
-
-export function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
 
 function separateBodies(first: Body, second: Body): void {
   'worklet';

@@ -1,7 +1,8 @@
 import type { Entry } from '../entries/entry';
 import type { Tilt } from '../services/TiltSensor';
+import { clampValue } from '../utils/clampValue';
 import { SECONDS_PER_MINUTE } from '../utils/timeUnits';
-import { clampValue, isWorldAtRest, stepWorld, type Body, type World } from './stickerPhysics';
+import { isWorldAtRest, stepWorld, type Body, type World } from './stickerPhysics';
 
 export type Disc = Pick<Body, 'id' | 'radius'>;
 export type FieldSize = Pick<World, 'width' | 'height'>;

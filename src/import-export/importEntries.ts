@@ -1,6 +1,7 @@
 import type { Entry } from '../entries/entry';
 import type { EntryStore } from '../storage/entryStore';
 import { getUtcMonth } from '../storage/partitions';
+import { groupItems } from '../utils/groupItems';
 import { runInTimeSlices, yieldToEventLoop, type IncrementalTask } from '../utils/incrementalTask';
 import { mergeEntries, selectChangedEntries } from './mergeEntries';
 
@@ -13,13 +14,7 @@ export interface ImportCounts {
 
 /** Splits `entries` into batches of whole partitions, so that each partition is written once. */
 function splitIntoBatches(entries: readonly Entry[]): Entry[][] {
-  const entriesByMonth = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const month = getUtcMonth(entry.startAt);
-    const monthEntries = entriesByMonth.get(month) ?? [];
-    monthEntries.push(entry);
-    entriesByMonth.set(month, monthEntries);
-  }
+  const entriesByMonth = groupItems(entries, ({ startAt }) => getUtcMonth(startAt));
   const batches: Entry[][] = [];
   for (const monthEntries of entriesByMonth.values()) {
     const lastBatch = batches[batches.length - 1];

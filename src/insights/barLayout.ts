@@ -1,3 +1,5 @@
+import { clampValue } from '../utils/clampValue';
+
 export const BASELINE_Y = 124;
 
 /** The space above the tallest bar, for its value label. */
@@ -55,6 +57,6 @@ export function computeBarLayout(
       const height = (value / scaleMax) * (BASELINE_Y - TOP_MARGIN);
       return BASELINE_Y - (value === 0 ? EMPTY_BAR_HEIGHT : Math.max(MIN_BAR_HEIGHT, height));
     },
-    getIndex: (x) => Math.min(values.length - 1, Math.max(0, Math.floor(x / slotWidth))),
+    getIndex: (x) => clampValue(Math.floor(x / slotWidth), 0, values.length - 1),
   };
 }

@@ -4,12 +4,11 @@ import { getTrailingDaysRange, shiftDayStart, type TimeRange } from '../entries/
 import type { Entry } from '../entries/entry';
 import {
   countRangeDays,
-  DAYS_PER_YEAR,
   listTrackedDays,
   splitRangeByMonth,
   type DayGroup,
 } from '../statistics/frequency';
-import { DAYS_PER_WEEK } from '../utils/timeUnits';
+import { DAYS_PER_WEEK, DAYS_PER_YEAR } from '../utils/timeUnits';
 
 export const MAX_LEVEL = 4;
 /** The scale ends at this quantile of the daily counts, so that an outlier does not flatten it. */

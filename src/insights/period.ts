@@ -1,7 +1,7 @@
 import { getTrailingDaysRange, type TimeRange } from '../entries/days';
 import type { Entry } from '../entries/entry';
 import { selectEntriesInRange } from '../entries/sortedEntries';
-import { DAYS_PER_YEAR } from '../statistics/frequency';
+import { DAYS_PER_YEAR } from '../utils/timeUnits';
 
 /** The size of the log from which Insights has charts and a choice of period. */
 export const MIN_ENTRY_COUNT = 3;

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { clampValue } from '../utils/clampValue';
 
 /** The selected bar or cell of a chart. */
 export interface Selection {
@@ -19,7 +20,7 @@ export function useSelection(itemCount: number): Selection {
     toggleIndex: (nextIndex) => setStoredIndex(nextIndex === index ? -1 : nextIndex),
     moveIndex(offset) {
       const originIndex = index ?? (offset === 1 ? -1 : itemCount);
-      setStoredIndex(Math.min(itemCount - 1, Math.max(0, originIndex + offset)));
+      setStoredIndex(clampValue(originIndex + offset, 0, itemCount - 1));
     },
   };
 }

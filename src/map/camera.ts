@@ -1,4 +1,5 @@
 import type { MapRegion, ViewportSize } from '../services/MapView';
+import { clampValue } from '../utils/clampValue';
 import {
   getWrappedOffset,
   projectCoordinates,
@@ -74,7 +75,7 @@ export function panCamera({ x, y, resolution }: Camera, translation: ScreenOffse
   'worklet';
   return {
     x: x - translation.x * resolution,
-    y: Math.max(0, Math.min(y - translation.y * resolution, 1)),
+    y: clampValue(y - translation.y * resolution, 0, 1),
     resolution,
   };
 }
@@ -82,7 +83,7 @@ export function panCamera({ x, y, resolution }: Camera, translation: ScreenOffse
 /** Limits `resolution` to the range from MAX_ZOOM_LEVEL to one world per viewport width. */
 export function clampResolution(resolution: number, { width }: ViewportSize): number {
   'worklet';
-  return Math.max(getResolution(MAX_ZOOM_LEVEL), Math.min(resolution, 1 / width));
+  return clampValue(resolution, getResolution(MAX_ZOOM_LEVEL), 1 / width);
 }
 
 /** Magnifies the map by `scale`, keeping the content at `focus` stationary. */

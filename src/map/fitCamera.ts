@@ -1,4 +1,5 @@
 import type { ViewportSize } from '../services/MapView';
+import { clampValue } from '../utils/clampValue';
 import { clampResolution, getResolution, getScreenOffset, type Camera } from './camera';
 import { getWrappedOffset, WORLD_WIDTH_DEGREES, type WorldPoint } from './projection';
 
@@ -31,7 +32,7 @@ export function computeBounds(anchor: WorldPoint, points: readonly WorldPoint[])
     north = Math.min(north, point.y);
     south = Math.max(south, point.y);
   }
-  const center = Math.max(-MAX_ANCHOR_OFFSET, Math.min((west + east) / 2, MAX_ANCHOR_OFFSET));
+  const center = clampValue((west + east) / 2, -MAX_ANCHOR_OFFSET, MAX_ANCHOR_OFFSET);
   return {
     x: anchor.x + center,
     y: (north + south) / 2,

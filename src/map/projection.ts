@@ -1,4 +1,5 @@
 import type { Coordinates } from '../entries/coordinates';
+import { clampValue } from '../utils/clampValue';
 
 /** A Web Mercator position. The world is 1 unit wide; x grows eastwards and y southwards. */
 export interface WorldPoint {
@@ -14,7 +15,7 @@ const EQUATOR_LENGTH_METERS = 40_075_017;
 const MAX_LATITUDE = 89.9999;
 
 export function projectCoordinates({ lat, lng }: Coordinates): WorldPoint {
-  const radians = Math.max(-MAX_LATITUDE, Math.min(lat, MAX_LATITUDE)) * RADIANS_PER_DEGREE;
+  const radians = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return {
     x: lng / WORLD_WIDTH_DEGREES + 0.5,
     y: 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI),

@@ -1,7 +1,8 @@
 import { getShapeLabel } from '../entry-list/entryLabels';
 import { getShapeClass } from '../statistics/detailBreakdowns';
 import type { TextContext } from '../statistics/figureLabels';
-import { DAYS_PER_YEAR, type DayGroup } from '../statistics/frequency';
+import { type DayGroup } from '../statistics/frequency';
+import { DAYS_PER_YEAR } from '../utils/timeUnits';
 import { escapeHtml } from './html';
 import { PRINT_COLORS } from './reportStyles';
 import { listShapeSeries } from './shapeSeries';

@@ -1,5 +1,5 @@
 import { getDayStart, getTrailingDaysRange, shiftDayStart, type TimeRange } from '../entries/days';
-import { DAYS_PER_YEAR } from '../statistics/frequency';
+import { DAYS_PER_YEAR } from '../utils/timeUnits';
 
 export const REPORT_PERIODS = ['twoWeeks', 'month', 'quarter', 'year', 'custom'] as const;
 

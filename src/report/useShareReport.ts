@@ -1,11 +1,10 @@
 import { useLocales } from 'expo-localization';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TimeRange } from '../entries/days';
 import type { Entry } from '../entries/entry';
 import { useFormatters } from '../i18n/useFormatters';
 import { useServices } from '../services/useServices';
-import { useAsyncAction } from '../ui/useAsyncAction';
+import { useBusyAction } from '../ui/useBusyAction';
 import { getPageSize } from './pageSize';
 import { shareReport, type ReportFormat } from './shareReport';
 
@@ -24,10 +23,8 @@ export function useShareReport(sortedLog: readonly Entry[]): {
   const formatters = useFormatters();
   const { fileSharer } = useServices();
   const [{ regionCode }] = useLocales();
-  const [isSharing, setIsSharing] = useState(false);
 
-  const startSharing = useAsyncAction(async (choices: ReportChoices) => {
-    setIsSharing(true);
+  const [startSharing, isSharing] = useBusyAction(async (choices: ReportChoices) => {
     await shareReport(fileSharer, sortedLog, {
       ...choices,
       t,
@@ -35,7 +32,7 @@ export function useShareReport(sortedLog: readonly Entry[]): {
       language: i18n.language,
       page: getPageSize(regionCode),
       now: Date.now(),
-    }).finally(() => setIsSharing(false));
+    });
   }, t('report.shareFailed'));
 
   return { isSharing, startSharing };

@@ -11,8 +11,6 @@ import { countEntriesBefore } from '../entries/sortedEntries';
 import { DAYS_PER_WEEK } from '../utils/timeUnits';
 import { countGroupEntries, getMaxGroupSize, type EntryGroup } from './breakdown';
 
-export const DAYS_PER_YEAR = 365;
-
 /** The entries of one local day. `key` is the day's first instant. */
 export type DayGroup = EntryGroup<number>;
 

@@ -1,8 +1,9 @@
 import { getDayStart, getTrailingDaysRange } from '../entries/days';
 import type { Entry } from '../entries/entry';
 import { getTagKey } from '../entries/tags';
-import { DAYS_PER_YEAR, listTrackedDays, type DayGroup } from '../statistics/frequency';
+import { listTrackedDays, type DayGroup } from '../statistics/frequency';
 import { memoizeFunction } from '../utils/memoizeFunction';
+import { DAYS_PER_YEAR } from '../utils/timeUnits';
 
 interface TagUsage {
   /** The most recent spelling. */

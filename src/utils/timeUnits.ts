@@ -2,6 +2,8 @@ export const SECONDS_PER_MINUTE = 60;
 export const MINUTES_PER_HOUR = 60;
 export const HOURS_PER_DAY = 24;
 export const DAYS_PER_WEEK = 7;
+export const DAYS_PER_YEAR = 365;
+export const MONTHS_PER_YEAR = 12;
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = SECONDS_PER_MINUTE * SECOND_MS;
